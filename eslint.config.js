@@ -1,0 +1,75 @@
+const expo = require('eslint-config-expo/flat');
+const lingui = require('eslint-plugin-lingui');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+const typescript = require('typescript-eslint');
+
+const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const layer = (name) => [`@/${name}/*`, `**/../${name}/*`];
+const frameworks = ['react', 'react-native', 'react-native-*', 'expo', 'expo-*'];
+
+/** Imports point one way: app > features > ui, data and platform > core. */
+const forbid = (folder, group) => ({
+  files: [`src/${folder}/**`],
+  ignores: tests,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message: 'See docs/architecture.md.' }] }] },
+});
+
+module.exports = defineConfig([
+  {
+    ignores: ['.toolchain', '.cache', '.expo', 'dist', 'android', 'ios', 'assets', 'test-results', 'playwright-report'],
+  },
+  expo,
+  {
+    // tsc checks these, and knows the .native and .web twins.
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'named',
+        'namespace',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['*.js', 'plugins/**', 'script/**', ...tests],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+  {
+    files: ['{app,src,model,bench,script,plugins}/**/*.{ts,tsx}'],
+    ignores: tests,
+    languageOptions: { parser: typescript.parser, parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+    },
+  },
+  {
+    files: ['src/{features,ui}/**/*.tsx'],
+    ignores: tests,
+    plugins: { lingui },
+    rules: {
+      'lingui/t-call-in-function': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement[openingElement.name.name!="Trans"] > JSXText[value=/[A-Za-z]/]',
+          message: 'Translate this text.',
+        },
+        {
+          selector:
+            'JSXAttribute[name.name=/^(label|title|placeholder|message|aria-label)$/] > Literal[value=/[A-Za-z]/]',
+          message: 'Translate this text.',
+        },
+      ],
+    },
+  },
+  forbid('core', [...['data', 'platform', 'features', 'ui'].flatMap(layer), ...frameworks, 'rxdb', 'rxdb/*', 'node:*']),
+  forbid('data', [...['platform', 'features', 'ui'].flatMap(layer), ...frameworks, 'node:*']),
+  forbid('platform', ['data', 'features', 'ui'].flatMap(layer)),
+  forbid('ui', ['data', 'features'].flatMap(layer)),
+]);

@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
+config.resolver.sourceExts.push('po');
+config.resolver.assetExts.push('wasm', 'onnx');
+config.resolver.blockList = [config.resolver.blockList, /[\\/]\.(toolchain|cache)[\\/]/].flat();
+
+module.exports = config;
