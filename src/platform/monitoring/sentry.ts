@@ -1,0 +1,32 @@
+import * as Sentry from '@sentry/react-native';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { SCREEN_CATEGORY, scrubEvent } from './scrub';
+
+export interface Reporter {
+  captureException(error: unknown): void;
+  recordScreen(name: string): void;
+}
+
+/** Those that catch crashes and locate them. The rest record touches, requests, logs and addresses. */
+const INTEGRATIONS = ['ReactNativeErrorHandlers', 'GlobalHandlers', 'RewriteFrames', 'DebugMeta', 'LinkedErrors'];
+
+export function startSentry(dsn: string): Reporter {
+  Sentry.init({
+    dsn,
+    release: `favorites@${Constants.expoConfig?.version}`,
+    initialScope: { tags: { os: Platform.OS } },
+    sendDefaultPii: false,
+    // The native SDKs send breadcrumbs and crashes of their own, which `beforeSend` never sees.
+    enableNative: false,
+    enableAutoSessionTracking: false,
+    sendClientReports: false,
+    integrations: (defaults) => defaults.filter(({ name }) => INTEGRATIONS.includes(name)),
+    beforeSend: (event, hint) => scrubEvent(event, hint.originalException),
+  });
+  return {
+    captureException: (error) => void Sentry.captureException(error),
+    recordScreen: (name) => Sentry.addBreadcrumb({ category: SCREEN_CATEGORY, message: name }),
+  };
+}
