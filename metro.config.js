@@ -7,4 +7,11 @@ config.resolver.sourceExts.push('po');
 config.resolver.assetExts.push('wasm', 'onnx');
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.(toolchain|cache)[\\/]/].flat();
 
+// Metro inlines these values but does not know that its cache depends on them.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
+
 module.exports = config;
