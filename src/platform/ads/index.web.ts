@@ -1,0 +1,1 @@
+export { ownAds as ads } from './ownAds';
