@@ -30,6 +30,8 @@ export interface TreeNode extends ItemText {
   groupCount: number;
   itemCount: number;
   layout: GroupLayout;
+  /** What the file that this node came from called it, so that the same file adds nothing a second time. */
+  origin?: string;
 }
 
 /** A photo whose files are in the app's sandbox. File names are relative, because iOS moves the sandbox. */
