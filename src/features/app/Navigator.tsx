@@ -1,0 +1,18 @@
+import { Stack, useSegments } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { recordScreen } from '@/platform/monitoring';
+import { useTheme } from '@/ui/theme';
+import { useBackgroundWork } from './useBackgroundWork';
+
+export function Navigator(): ReactElement {
+  const { colors } = useTheme();
+  // Segments are patterns such as group/[id], so they hold nothing of the user's.
+  const screen = useSegments().join('/');
+  useEffect(() => recordScreen(screen), [screen]);
+  useBackgroundWork();
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { t } from '@lingui/core/macro';
+import { useEffect } from 'react';
+import { runUpkeep } from '@/data/upkeep';
+import { requestPersistence } from '@/platform/files';
+import { captureException } from '@/platform/monitoring';
+import { showToast } from '@/ui/toasts';
+import { usePhotoSearch, useStore } from './services';
+
+/** The first screen gets the database to itself. */
+const UPKEEP_DELAY_MS = 2000;
+
+export function useBackgroundWork(): void {
+  const store = useStore();
+  const photoSearch = usePhotoSearch();
+
+  useEffect(() => {
+    photoSearch.start();
+    const failures = photoSearch.failures$.subscribe(() =>
+      showToast({ message: t`A photo could not be indexed. Its item can still be found by name.`, problem: true }),
+    );
+    return () => failures.unsubscribe();
+  }, [photoSearch]);
+
+  useEffect(() => {
+    requestPersistence().catch(captureException);
+    const timer = setTimeout(() => void runUpkeep(store).catch(captureException), UPKEEP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [store]);
+}

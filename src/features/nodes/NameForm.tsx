@@ -1,0 +1,57 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/ui/Button';
+import { ButtonRow } from '@/ui/ButtonRow';
+import { describeError } from '@/ui/feedback';
+import { TextField } from '@/ui/TextField';
+
+export interface NameFormProps {
+  label: string;
+  action: string;
+  initial?: string;
+  placeholder?: string;
+  /** Does the work. When it rejects, the form stays, with the cause beside the field. */
+  onSubmit: (text: string) => Promise<void>;
+  onCancel: () => void;
+}
+
+/** Asks for one line of text. */
+export function NameForm({
+  label,
+  action,
+  initial = '',
+  placeholder,
+  onSubmit,
+  onCancel,
+}: NameFormProps): ReactElement {
+  const { t } = useLingui();
+  const [text, setText] = useState(initial);
+  const [error, setError] = useState<string>();
+  const submit = (): void => {
+    onSubmit(text).catch((cause: unknown) => setError(describeError(cause)));
+  };
+  const change = (typed: string): void => {
+    setText(typed);
+    setError(undefined);
+  };
+  return (
+    <>
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        label={label}
+        value={text}
+        placeholder={placeholder}
+        error={error}
+        enterKeyHint="done"
+        blurOnSubmit={false}
+        onChangeText={change}
+        onSubmitEditing={submit}
+      />
+      <ButtonRow>
+        <Button label={t`Cancel`} kind="quiet" onPress={onCancel} />
+        <Button label={action} kind="filled" onPress={submit} />
+      </ButtonRow>
+    </>
+  );
+}

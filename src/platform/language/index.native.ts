@@ -1,0 +1,2 @@
+/** Screen readers on phones choose the voice from the text itself. */
+export function declareLanguage(_locale: string): void {}

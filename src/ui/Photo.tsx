@@ -1,0 +1,30 @@
+import { Image, type ImageStyle } from 'expo-image';
+import type { ReactElement } from 'react';
+import type { StyleProp } from 'react-native';
+import { usePhotoUri } from '@/platform/files';
+
+interface Props {
+  /** A stored file's relative name. */
+  file: string;
+  /** Leave it out where text beside the photo already says what it is. */
+  label?: string;
+  fit?: 'cover' | 'contain';
+  style?: StyleProp<ImageStyle>;
+}
+
+export function Photo({ file, label = '', fit = 'cover', style }: Props): ReactElement {
+  const uri = usePhotoUri(file);
+  // No disk cache: a purged photo must leave no copy behind.
+  return (
+    <Image
+      source={uri ? { uri } : null}
+      alt={label}
+      accessibilityLabel={label}
+      contentFit={fit}
+      cachePolicy="memory"
+      recyclingKey={file}
+      draggable={false}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,117 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+import { makeStyles, radius, space } from './theme';
+import { Touchable } from './Touchable';
+
+interface SectionProps {
+  title?: string;
+  note?: string;
+  /** Set when the rows are one choice, each with `checked`. */
+  choice?: boolean;
+  children: ReactNode;
+}
+
+export function Section({ title, note, choice, children }: SectionProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.section}>
+      {title ? (
+        <Text role="heading" aria-level={2} variant="label" color="muted" style={styles.aside}>
+          {title}
+        </Text>
+      ) : null}
+      <View role={choice ? 'radiogroup' : undefined} aria-label={choice ? title : undefined} style={styles.rows}>
+        {Children.toArray(children).map((row, index) => (
+          <View key={(row as ReactElement).key} style={index > 0 && styles.divided}>
+            {row}
+          </View>
+        ))}
+      </View>
+      {note ? (
+        <Text variant="caption" color="muted" style={styles.aside}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface RowProps {
+  label: string;
+  /** A second line. */
+  detail?: string;
+  /** Shown at the end. */
+  value?: string;
+  glyph?: Glyph;
+  onPress?: () => void;
+  /** Makes the row a radio button. */
+  checked?: boolean;
+  /** Shows that the row leads to another screen. */
+  leads?: boolean;
+  danger?: boolean;
+  disabled?: boolean;
+}
+
+export function Row({
+  label,
+  detail,
+  value,
+  glyph,
+  onPress,
+  checked,
+  leads,
+  danger,
+  disabled,
+}: RowProps): ReactElement {
+  const styles = useStyles();
+  const content = (
+    <>
+      {glyph && <Icon glyph={glyph} color={danger ? 'danger' : 'accent'} />}
+      <View style={styles.words}>
+        <Text color={danger ? 'danger' : 'text'}>{label}</Text>
+        {detail ? (
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text color="muted" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {checked !== undefined && <View style={styles.mark}>{checked && <Icon glyph={Check} />}</View>}
+      {leads && <Icon glyph={ChevronRight} color="muted" size={18} />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const role = checked === undefined ? 'button' : 'radio';
+  return (
+    <Touchable role={role} aria-checked={checked} onPress={onPress} disabled={disabled} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  section: { gap: space.sm },
+  aside: { paddingHorizontal: space.xs },
+  rows: { borderRadius: radius.md, backgroundColor: colors.fill, overflow: 'hidden' },
+  divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.line },
+  row: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+    outlineOffset: -2,
+  },
+  words: { flex: 1, gap: 1 },
+  value: { maxWidth: '50%', textAlign: 'right' },
+  mark: { width: 22 },
+}));

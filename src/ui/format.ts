@@ -1,0 +1,23 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+
+export const PATH_SEPARATOR = '›';
+
+/** Groups from the top level down. An empty path is Home. */
+export function formatPath(path: readonly { name: string }[]): string {
+  return path.length > 0 ? path.map((group) => group.name).join(` ${PATH_SEPARATOR} `) : t`Home`;
+}
+
+export function formatNumber(value: number, maximumFractionDigits: number = 0): string {
+  return value.toLocaleString(i18n.locale, { maximumFractionDigits });
+}
+
+export function formatDate(iso: string): string {
+  return new Date(iso).toLocaleDateString(i18n.locale, { year: 'numeric', month: 'short', day: 'numeric' });
+}
+
+export function formatBytes(bytes: number): string {
+  if (bytes >= 1e9) return `${formatNumber(bytes / 1e9, 1)} GB`;
+  if (bytes >= 1e6) return `${formatNumber(bytes / 1e6, 1)} MB`;
+  return `${formatNumber(Math.ceil(bytes / 1e3))} KB`;
+}

@@ -1,0 +1,78 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { toast, Toaster } from 'sonner-native';
+import { Text } from './Text';
+import { FLOATING_SHADOW, makeStyles, radius, space, TARGET } from './theme';
+import { Touchable } from './Touchable';
+
+interface Notice {
+  message: string;
+  problem?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+function Toast({ message, problem, action, onDone }: Notice & { onDone: () => void }): ReactElement {
+  const styles = useStyles();
+  const press = (): void => {
+    onDone();
+    action?.onPress();
+  };
+  return (
+    <View style={styles.margin}>
+      <View role={problem ? 'alert' : 'status'} style={[styles.toast, problem && styles.problem]}>
+        <Text variant="detail" color="background" numberOfLines={problem ? undefined : 3} style={styles.message}>
+          {message}
+        </Text>
+        {(action || problem) && (
+          <Touchable feedback="fade" onPress={press} style={styles.action}>
+            <Text variant="label" color="background" style={styles.actionLabel}>
+              {action?.label ?? t`OK`}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+let shown: string | number | undefined;
+
+/** One toast at a time, so that Undo always means the last thing done. */
+export function showToast(notice: Notice): void {
+  if (shown !== undefined) toast.dismiss(shown);
+  const duration = notice.action || notice.problem ? 9000 : 2500;
+  const id = toast.custom(<Toast {...notice} onDone={() => toast.dismiss(id)} />, { duration });
+  shown = id;
+  AccessibilityInfo.announceForAccessibility(notice.message);
+}
+
+/** Above the banner and the floating buttons. */
+const CLEARANCE = 140;
+
+export function ToastHost(): ReactElement {
+  return <Toaster position="bottom-center" offset={CLEARANCE} swipeToDismissDirection="left" />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  margin: { alignItems: 'center', paddingHorizontal: space.lg },
+  toast: {
+    maxWidth: '100%',
+    minHeight: TARGET + space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.md,
+    backgroundColor: colors.text,
+    boxShadow: FLOATING_SHADOW,
+  },
+  problem: { backgroundColor: colors.danger },
+  message: { flexShrink: 1, maxWidth: 460, marginHorizontal: space.lg, marginVertical: space.md },
+  action: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    justifyContent: 'center',
+    paddingRight: space.lg,
+    paddingLeft: space.xs,
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+}));
