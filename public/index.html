@@ -10,7 +10,7 @@
     <meta name="referrer" content="no-referrer" />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#ffffff" media="(prefers-color-scheme: light)" />
-    <meta name="theme-color" content="#000000" media="(prefers-color-scheme: dark)" />
+    <meta name="theme-color" content="#0e1110" media="(prefers-color-scheme: dark)" />
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/apple-touch-180.png" />
@@ -25,7 +25,7 @@
       }
       @media (prefers-color-scheme: dark) {
         html {
-          background: #000000;
+          background: #0e1110;
         }
       }
       body {
