@@ -1,0 +1,5 @@
+import type { MatchingEngine } from '@/core/ports/matching';
+
+export interface Matching {
+  matchingEngine: MatchingEngine;
+}
