@@ -1,8 +1,5 @@
-import {
-  getTrackingPermissionsAsync,
-  type PermissionResponse,
-  requestTrackingPermissionsAsync,
-} from 'expo-tracking-transparency';
+import { type PermissionResponse, requestTrackingPermissionsAsync } from 'expo-tracking-transparency';
+import { Linking } from 'react-native';
 
 import type { ConsentAnswer, SystemConsent } from './types';
 
@@ -12,8 +9,8 @@ function answerOf({ status, granted }: PermissionResponse): ConsentAnswer | null
   return granted ? 'granted' : 'denied';
 }
 
-export const { hasSystemConsent, requestSystemConsent, currentSystemConsent }: SystemConsent = {
+export const { hasSystemConsent, requestSystemConsent, openSystemAdSettings }: SystemConsent = {
   hasSystemConsent: true,
   requestSystemConsent: async () => answerOf(await requestTrackingPermissionsAsync()),
-  currentSystemConsent: async () => answerOf(await getTrackingPermissionsAsync()),
+  openSystemAdSettings: () => Linking.openSettings(),
 };

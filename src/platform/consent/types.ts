@@ -3,8 +3,8 @@ export type ConsentAnswer = 'granted' | 'denied';
 export interface SystemConsent {
   /** False where the app has to ask by itself. */
   hasSystemConsent: boolean;
-  /** Shows the system's prompt, unless it was answered before. Null where there is no prompt or it gave no answer. */
+  /** Prompts the first time, and later gives the answer that the system holds. Null where there is no prompt or it gave no answer. */
   requestSystemConsent(): Promise<ConsentAnswer | null>;
-  /** The answer that the system holds now, which the user can change in its settings. Never prompts. */
-  currentSystemConsent(): Promise<ConsentAnswer | null>;
+  /** Null where the system has no such page, as in a browser. */
+  openSystemAdSettings: (() => Promise<void>) | null;
 }
