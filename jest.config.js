@@ -2,7 +2,7 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/.toolchain', '<rootDir>/.cache', '<rootDir>/dist'];
 
 // These ship only as ES modules, which Jest must transform.
-const esModules = ['@lingui', '@messageformat', 'htmlparser2', 'entities', 'dom.*', 'fast-png', 'iobuffer'];
+const esModules = ['@lingui', '@messageformat', 'htmlparser2', 'entities', 'dom.*', 'fast-png', 'iobuffer', '@exodus'];
 
 module.exports = {
   projects: [
