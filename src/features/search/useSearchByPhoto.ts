@@ -1,0 +1,22 @@
+import { t } from '@lingui/core/macro';
+import { useCallback } from 'react';
+import type { PickedPhoto } from '@/core/ports/imaging';
+import { useStore } from '@/features/app/services';
+import { askForPhotos } from '@/features/intake/askForPhotos';
+import { openPhotoSearch } from './searches';
+
+export async function askForSearchPhoto(originGroupId: string): Promise<PickedPhoto | undefined> {
+  const { photos } = await askForPhotos(t`Search by photo`, 1, { kind: 'search', groupId: originGroupId });
+  return photos.at(0);
+}
+
+export function useSearchByPhoto(): (originGroupId: string, withinGroupId?: string) => Promise<void> {
+  const store = useStore();
+  return useCallback(
+    async (originGroupId, withinGroupId) => {
+      const picked = await askForSearchPhoto(originGroupId);
+      if (picked) openPhotoSearch(store, { originGroupId, withinGroupId, picked });
+    },
+    [store],
+  );
+}
