@@ -144,6 +144,22 @@ export class App {
     return this.page.getByTestId('result').filter({ visible: true });
   }
 
+  /** Taps a result, and returns the name of the row that is highlighted and in view. */
+  async openResult(result: Locator) {
+    // The highlight lasts two seconds, so it is watched for inside the page.
+    const highlighted = this.page.waitForFunction(() => {
+      const row = [...document.querySelectorAll('[data-testid=node][aria-current]')].find((row) =>
+        row.checkVisibility(),
+      );
+      const box = row?.getBoundingClientRect();
+      return (
+        box && box.top > 0 && box.bottom < innerHeight && row!.querySelector('[data-testid=node-name]')!.textContent
+      );
+    });
+    await result.click();
+    return (await highlighted).jsonValue();
+  }
+
   async percentOf(result: Locator) {
     return Number(/(\d+)%/.exec(await result.getByTestId('result-percent').innerText())![1]);
   }

@@ -1,5 +1,8 @@
 import { Stack, useSegments } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { ConsentPrompt } from '@/features/ads/ConsentPrompt';
+import { useIntake } from '@/features/intake/useIntake';
+import { useAutomaticBackup } from '@/features/transfer/useAutomaticBackup';
 import { recordScreen } from '@/platform/monitoring';
 import { useTheme } from '@/ui/theme';
 import { useBackgroundWork } from './useBackgroundWork';
@@ -10,9 +13,12 @@ export function Navigator(): ReactElement {
   const screen = useSegments().join('/');
   useEffect(() => recordScreen(screen), [screen]);
   useBackgroundWork();
+  useAutomaticBackup();
+  useIntake();
   return (
     <>
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+      <ConsentPrompt />
     </>
   );
 }

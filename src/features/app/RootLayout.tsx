@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { RecoveryScreen } from '@/features/transfer/RecoveryScreen';
 import { DialogHost } from '@/ui/dialogs';
 import { Screen } from '@/ui/Screen';
 import { ThemeProvider } from '@/ui/ThemeProvider';
@@ -34,6 +35,7 @@ export function RootLayout(): ReactElement {
               {opening && <Screen />}
               {open && <Navigator />}
               {collection.state === 'elsewhere' && <ElsewhereScreen onTakenOver={reopen} />}
+              {collection.state === 'failed' && <RecoveryScreen error={collection.error} onRetry={reopen} />}
               {/* A dialog belongs to the state that opened it. */}
               <DialogHost key={collection.state} />
               <ToastHost />

@@ -1,8 +1,8 @@
-import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { runUpkeep } from '@/data/upkeep';
 import { requestPersistence } from '@/platform/files';
 import { captureException } from '@/platform/monitoring';
+import { describeError } from '@/ui/feedback';
 import { showToast } from '@/ui/toasts';
 import { usePhotoSearch, useStore } from './services';
 
@@ -15,8 +15,8 @@ export function useBackgroundWork(): void {
 
   useEffect(() => {
     photoSearch.start();
-    const failures = photoSearch.failures$.subscribe(() =>
-      showToast({ message: t`A photo could not be indexed. Its item can still be found by name.`, problem: true }),
+    const failures = photoSearch.failures$.subscribe((error) =>
+      showToast({ message: describeError(error), problem: true }),
     );
     return () => failures.unsubscribe();
   }, [photoSearch]);

@@ -1,0 +1,34 @@
+import type { GestureGuard } from './types';
+
+let active = false;
+let swallowClick = false;
+
+function preventWhileActive(event: Event): void {
+  if (active && event.cancelable) event.preventDefault();
+}
+
+// A browser lets a touch be kept from scrolling only by a listener that was there before the touch began.
+document.addEventListener('touchmove', preventWhileActive, { passive: false, capture: true });
+document.addEventListener('contextmenu', preventWhileActive, true);
+document.addEventListener('selectstart', preventWhileActive, true);
+
+// Letting go after a drag or a swipe also clicks the row under the pointer.
+for (const fresh of ['pointerdown', 'keydown']) document.addEventListener(fresh, () => (swallowClick = false), true);
+document.addEventListener(
+  'click',
+  (event) => {
+    // A screen reader's click has no pointer behind it, and a detail of 0.
+    if (swallowClick && event.detail > 0) event.stopPropagation();
+    swallowClick = false;
+  },
+  true,
+);
+
+export const gestureGuard: GestureGuard = {
+  begin() {
+    active = swallowClick = true;
+  },
+  end() {
+    active = false;
+  },
+};
