@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const sirv = require('sirv');
 
 const config = getDefaultConfig(__dirname);
 
@@ -13,5 +14,10 @@ config.cacheVersion = JSON.stringify(
     .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
     .sort(),
 );
+
+// In development, the photo workers and the model come from the last run of script/build-web.
+const serveBuilt = sirv(`${__dirname}/dist`, { dev: true });
+config.server.enhanceMiddleware = (metro) => (request, response, next) =>
+  /^\/(workers|model)\//.test(request.url) ? serveBuilt(request, response) : metro(request, response, next);
 
 module.exports = config;
