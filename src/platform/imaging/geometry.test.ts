@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { cropOf, fitWithin, shrinkSteps } from './geometry';
 
 const side = fc.integer({ min: 1, max: 20_000 });

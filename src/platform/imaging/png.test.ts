@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { imageSize } from 'image-size';
 import sharp from 'sharp';
 import { flattenToBmp, isOpaque } from './flatten';
