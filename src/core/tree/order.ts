@@ -24,3 +24,25 @@ export function comparator(order: SortOrder, locale: string): (a: Sortable, b: S
   const direction = order === 'oldest' ? 1 : -1;
   return (a, b) => direction * (Date.parse(a.createdAt) - Date.parse(b.createdAt));
 }
+
+const SORTED_AT_ONCE = 256;
+
+/** A stable merge sort that lets the screen draw meanwhile. `Array.sort` holds a phone for seconds on a large group. */
+export async function sortInSteps<T>(
+  list: T[],
+  compare: (a: T, b: T) => number,
+  pace: () => Promise<void>,
+): Promise<T[]> {
+  if (list.length <= SORTED_AT_ONCE) return [...list].sort(compare);
+  const middle = list.length >> 1;
+  const left = await sortInSteps(list.slice(0, middle), compare, pace);
+  const right = await sortInSteps(list.slice(middle), compare, pace);
+  const merged: T[] = [];
+  let l = 0;
+  let r = 0;
+  while (l < left.length && r < right.length) {
+    merged.push(compare(left[l], right[r]) <= 0 ? left[l++] : right[r++]);
+    if (merged.length % SORTED_AT_ONCE === 0) await pace();
+  }
+  return merged.concat(left.slice(l), right.slice(r));
+}

@@ -1,12 +1,17 @@
 import type { ItemText } from '../records';
-import { fold } from './fold';
+import { fold, foldPhrase } from './fold';
 
 export type TextField = keyof ItemText;
 
 const OTHER_FIELDS = ['tags', 'link', 'description', 'fullText'] as const;
 
+/** A whole tag as the index holds it. Folding removes control characters, so no query can hold this mark. */
+export function foldTag(tag: string): string {
+  return `\u0001${foldPhrase(tag)}\u0001`;
+}
+
 function foldField(text: ItemText, field: TextField): string {
-  return fold(field === 'tags' ? text.tags.join(' ') : text[field]);
+  return field === 'tags' ? text.tags.map(foldTag).join(' ') : fold(text[field]);
 }
 
 /** All that search reads beside the name. A word holds no space, so it cannot match across two fields. */

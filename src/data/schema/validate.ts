@@ -1,0 +1,80 @@
+import Joi from 'joi';
+
+import { UserError, type Message } from '@/core/errors';
+import { MAX_IMAGES } from '@/core/limits';
+import { itemTextProblems } from '@/core/text/itemText';
+
+import { isAnchor, type NodeDocument } from './documents';
+
+export const TOO_MANY_PHOTOS: Message = /* i18n */ {
+  id: 'item.tooManyPhotos',
+  message: 'An item can have at most {limit} photos.',
+  values: { limit: MAX_IMAGES },
+};
+
+const id = Joi.string().max(128);
+const text = Joi.string().allow('');
+const count = Joi.number().integer().min(0);
+const date = Joi.string().pattern(/^[+-]?\d{4,6}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?Z$/);
+const fileName = Joi.string().pattern(/^\w[\w.-]*$/);
+
+const itemText = { name: text, description: text, link: text, tags: Joi.array().items(text), fullText: text };
+const photo = { id, file: fileName, thumbFile: fileName, width: count, height: count, bytes: count };
+
+function checkText(node: NodeDocument, helpers: Joi.CustomHelpers): NodeDocument | Joi.ErrorReport {
+  const isUnnamedRoot = node.type === 'group' && node.name === '' && isAnchor(node.parentId);
+  const [problem] = isUnnamedRoot ? [] : Object.values(itemTextProblems(node));
+  return problem ? helpers.error('any.invalid', { problem }) : node;
+}
+
+const SCHEMAS = {
+  nodes: Joi.object({
+    ...itemText,
+    id,
+    type: Joi.valid('group', 'item'),
+    parentId: id,
+    sortKey: Joi.number(),
+    createdAt: date,
+    updatedAt: date,
+    thumbFile: fileName.allow(null),
+    groupCount: count,
+    itemCount: count,
+    layout: Joi.valid('list', 'grid'),
+    origin: Joi.string().optional(),
+    contents: Joi.object({ items: count, photos: count, photoBytes: count, levels: Joi.array().items(count) }),
+    textRow: count.optional(),
+    deletedFrom: Joi.object({ parentId: id, sortKey: Joi.number() }).optional(),
+  }).custom(checkText),
+  images: Joi.object({
+    ...photo,
+    itemId: id,
+    order: count.less(MAX_IMAGES),
+    indexState: Joi.valid('pending', 'ready', 'failed'),
+    addedAt: date,
+    attempts: count,
+  }),
+  features: Joi.object({ id, imageId: id, algoVersion: count, bytes: count }),
+  settings: Joi.object({
+    id,
+    rootId: id,
+    sensitivity: Joi.valid('strict', 'standard', 'loose'),
+    language: Joi.valid('system', 'en', 'ja'),
+    adConsent: Joi.valid('unknown', 'granted', 'denied'),
+    lastGroupId: id.allow(null),
+    lastBackupAt: date.allow(null),
+    backupReminderDismissedAt: date.allow(null),
+  }),
+  // A draft is kept as typed, so the limits on text do not apply yet.
+  drafts: Joi.object({ ...itemText, id, parentId: id, photos: Joi.array().items(Joi.object(photo).unknown()) }),
+};
+
+// Fields that the schema does not name are RxDB's own.
+const OPTIONS: Joi.ValidationOptions = { convert: false, presence: 'required', allowUnknown: true };
+
+/** Throws a UserError for text past its limits. joi's own messages quote the record, so they never leave here. */
+export function validate(kind: keyof typeof SCHEMAS, record: object): void {
+  const detail = SCHEMAS[kind].validate(record, OPTIONS).error?.details[0];
+  if (!detail) return;
+  const problem = detail.context?.problem as Message | undefined;
+  throw problem ? new UserError(problem) : new Error(`Invalid record in ${kind}: ${detail.path[0]} (${detail.type})`);
+}

@@ -1,0 +1,86 @@
+import { chunks } from '@/core/chunks';
+import { foldOtherFields } from '@/core/text/fields';
+import { foldPhrase } from '@/core/text/fold';
+import { linkIdentity } from '@/core/text/links';
+import { BLOCK_ROWS, emptySignature, hashText, NAME_AREA, OTHER_AREA, SEGMENT_ROWS, sign } from '@/core/text/signature';
+
+import { readCounters, setCounters } from '../counters';
+import type { NodeDocument } from '../schema/documents';
+import { IN_LIST } from '../sqlite/connection';
+import { DOCUMENTS_PER_STEP, type Change } from '../sqlite/pendingWrites';
+import type { Transaction } from '../transaction';
+import { storeSignature } from './signatureTable';
+
+type TextRow = [id: number, nodeId: string, linkHash: number | null, name: string, other: string];
+
+/** Long text is signed in pieces. They overlap by two characters, so that no run of three is missed. */
+const PIECE_LENGTH = 10_000;
+
+export function hashLink(link: string): number {
+  return hashText(linkIdentity(link));
+}
+
+function sameText(a: NodeDocument, b: NodeDocument): boolean {
+  const sameTags = a.tags.length === b.tags.length && a.tags.every((tag, i) => tag === b.tags[i]);
+  return (
+    sameTags && a.name === b.name && a.description === b.description && a.link === b.link && a.fullText === b.fullText
+  );
+}
+
+async function signSegment(tx: Transaction, segment: number, newRows: TextRow[]): Promise<void> {
+  const first = segment * SEGMENT_ROWS;
+  const [earlier] = await tx.sql.column<string>(
+    'SELECT json_group_array(json_array(id, nodeId, linkHash, name, other)) FROM text_rows WHERE id >= ?',
+    [first],
+  );
+  const signature = emptySignature();
+  for (const [id, , , name, other] of [...(JSON.parse(earlier) as TextRow[]), ...newRows]) {
+    if (id < first || id >= first + SEGMENT_ROWS) continue;
+    const block = Math.floor((id - first) / BLOCK_ROWS);
+    sign(signature, block, NAME_AREA, name);
+    for (let start = 0; start < other.length; start += PIECE_LENGTH) {
+      sign(signature, block, OTHER_AREA, other.slice(start, start + PIECE_LENGTH + 2));
+      await tx.pace();
+    }
+  }
+  tx.run(storeSignature(segment, signature));
+}
+
+/**
+ * New and changed text always gets the next row, so a full segment is signed once and never again. The bits of a row
+ * that has gone only cause a look at its block.
+ */
+export async function updateTextIndex(tx: Transaction, changes: Change<NodeDocument>[]): Promise<void> {
+  const rewritten = changes.filter(({ before, after }) => !(before && after && sameText(before, after)));
+  const stale = rewritten.flatMap(({ before }) => before?.textRow ?? []);
+  if (stale.length > 0) tx.run([`DELETE FROM text_rows WHERE id ${IN_LIST}`, [JSON.stringify(stale)]]);
+
+  const fresh = rewritten.flatMap(({ after }) => after ?? []);
+  if (fresh.length === 0) return;
+  const { nextTextRow } = await readCounters(tx.sql);
+  const rows: TextRow[] = [];
+  for (const some of chunks(fresh, DOCUMENTS_PER_STEP)) {
+    for (const node of some) {
+      const textRow = nextTextRow + rows.length;
+      tx.nodes.put({ ...node, textRow });
+      rows.push([
+        textRow,
+        node.id,
+        node.link ? hashLink(node.link) : null,
+        foldPhrase(node.name),
+        foldOtherFields(node),
+      ]);
+    }
+    tx.run([
+      'INSERT INTO text_rows SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)',
+      [JSON.stringify(rows.slice(-some.length))],
+    ]);
+    await tx.pace();
+  }
+
+  const end = nextTextRow + rows.length;
+  for (let segment = Math.floor(nextTextRow / SEGMENT_ROWS); (segment + 1) * SEGMENT_ROWS <= end; segment++) {
+    await signSegment(tx, segment, rows);
+  }
+  tx.run(setCounters({ nextTextRow: end }));
+}

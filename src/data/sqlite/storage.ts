@@ -1,0 +1,46 @@
+import { RXDB_VERSION, type RxStorage, type RxStorageInstanceCreationParams } from 'rxdb/plugins/core';
+
+import { createSerial } from '@/core/serial';
+
+import type { Connection } from './connection';
+import { SqliteStorageInstance, type WritePlan } from './storageInstance';
+
+/** An RxStorage over one SQLite connection. Unlike RxDB's own, it can commit to several collections at once. */
+export class SqliteStorage implements RxStorage<object, object> {
+  readonly name = 'sqlite';
+  readonly rxdbVersion = RXDB_VERSION;
+  private readonly writers = createSerial();
+  private readonly instances = new Map<string, unknown>();
+
+  constructor(private readonly sql: Connection) {}
+
+  async createStorageInstance<Doc>(
+    params: RxStorageInstanceCreationParams<Doc, object>,
+  ): Promise<SqliteStorageInstance<Doc>> {
+    const instance = new SqliteStorageInstance(params, this.sql, this.writers);
+    await this.sql.exec(instance.table.createScript());
+    this.instances.set(params.collectionName, instance);
+    return instance;
+  }
+
+  instance<Doc>(collectionName: string): SqliteStorageInstance<Doc> {
+    return this.instances.get(collectionName) as SqliteStorageInstance<Doc>;
+  }
+
+  /**
+   * No other write runs while `prepare` does, so what it reads stays true. Its plans commit in one SQLite transaction,
+   * and only then do their events go out.
+   */
+  transaction(prepare: () => Promise<WritePlan[]>): Promise<void> {
+    return this.writers(async () => {
+      const plans = await prepare();
+      const statements = plans.flatMap((plan) => plan.statements);
+      if (statements.length > 0) await this.sql.commit(statements, () => plans.forEach((plan) => plan.announce()));
+    });
+  }
+
+  /** Resolves once the writes asked for so far have ended. */
+  idle(): Promise<void> {
+    return this.writers(() => Promise.resolve());
+  }
+}

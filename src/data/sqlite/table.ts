@@ -1,0 +1,68 @@
+import { INTERNAL_STORAGE_NAME, type RxJsonSchema } from 'rxdb/plugins/core';
+
+import { IN_LIST, type Statement } from './connection';
+
+type Schema = Pick<RxJsonSchema<Record<string, unknown>>, 'primaryKey' | 'properties' | 'required' | 'indexes'>;
+
+const SQL_TYPES: Record<string, string> = { string: 'TEXT', number: 'REAL', integer: 'INTEGER' };
+
+/** A collection's table: each document as JSON in `data`, and its indexed fields copied into columns. */
+export class Table {
+  readonly primaryKey: string;
+  private readonly indexes: string[][];
+  private readonly fields: string[];
+
+  constructor(
+    readonly name: string,
+    private readonly schema: Schema,
+  ) {
+    this.primaryKey = typeof schema.primaryKey === 'string' ? schema.primaryKey : schema.primaryKey.key;
+    // RxDB adds `_deleted` to each index, and one on `_meta.lwt` that only replication uses.
+    this.indexes = (schema.indexes ?? [])
+      .map((index) => [index].flat().filter((field) => !field.startsWith('_') && field !== this.primaryKey))
+      .filter((fields) => fields.length > 0);
+    this.fields = [...new Set([this.primaryKey, ...this.indexes.flat()])];
+  }
+
+  /** The JavaScript type of a field that SQL can compare as RxDB does: it has a column, and is never absent. */
+  comparableType(field: string): string | null {
+    if (field === '_deleted') return 'boolean';
+    if (!this.fields.includes(field) || !this.isRequired(field)) return null;
+    return this.schema.properties[field].type === 'string' ? 'string' : 'number';
+  }
+
+  createScript(): string {
+    // RxDB's notes about itself are made anew at each start, so the file's format does not depend on its version.
+    const kind = this.name === INTERNAL_STORAGE_NAME ? 'TEMP TABLE' : 'TABLE';
+    const columns = this.fields.map((field) => `"${field}" ${SQL_TYPES[String(this.schema.properties[field].type)]}`);
+    const table = `CREATE ${kind} IF NOT EXISTS "${this.name}"
+      (${columns.join(', ')}, _deleted INTEGER, data TEXT NOT NULL, PRIMARY KEY ("${this.primaryKey}"))`;
+    const indexes = this.indexes.map(
+      (fields) => `CREATE INDEX IF NOT EXISTS "${[this.name, ...fields].join('_')}"
+        ON "${this.name}" (${quoted([...fields, this.primaryKey])}, _deleted)
+        ${this.isRequired(fields[0]) ? '' : `WHERE "${fields[0]}" IS NOT NULL`}`,
+    );
+    return [table, ...indexes].join(';\n');
+  }
+
+  write(verb: 'INSERT' | 'REPLACE', documents: object[]): Statement {
+    const fields = [...this.fields, '_deleted'];
+    const values = fields.map((field) => `value ->> '$.${field}'`).join(', ');
+    return [
+      `${verb} INTO "${this.name}" (${quoted(fields)}, data) SELECT ${values}, value FROM json_each(?)`,
+      [JSON.stringify(documents)],
+    ];
+  }
+
+  erase(ids: string[]): Statement {
+    return [`DELETE FROM "${this.name}" WHERE "${this.primaryKey}" ${IN_LIST}`, [JSON.stringify(ids)]];
+  }
+
+  private isRequired(field: string): boolean {
+    return this.schema.required?.includes(field) ?? false;
+  }
+}
+
+function quoted(fields: string[]): string {
+  return fields.map((field) => `"${field}"`).join(', ');
+}

@@ -1,0 +1,53 @@
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+
+import type { SqlDriver, SqlValue } from '@/core/ports/sql';
+
+// A connection that others share could be closed, or left inside a transaction, behind our back.
+const OPTIONS = { useNewConnection: true };
+
+/** A file cannot be renamed on web, so each database has a number. A tiny second database holds the current one. */
+async function withRegister<T>(use: (register: SQLiteDatabase, current: number) => Promise<T>): Promise<T> {
+  const register = await openDatabaseAsync('current.db', OPTIONS);
+  try {
+    const row = await register.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+    return await use(register, row?.user_version ?? 0);
+  } finally {
+    await register.closeAsync();
+  }
+}
+
+/** Makes the next or the previous database the current one. One that was tried and left is used again. */
+export function stepDatabase(step: 1 | -1): Promise<void> {
+  return withRegister((register, current) => register.execAsync(`PRAGMA user_version = ${current + step}`));
+}
+
+export async function openCurrentDatabase(): Promise<SqlDriver> {
+  const database = await withRegister((_, current) => openDatabaseAsync(`collection-${current}.db`, OPTIONS));
+  // The app has a fixed set of statements, and preparing one costs a trip to another thread.
+  const prepared = new Map<string, SQLiteStatement>();
+
+  async function withStatement<T>(sql: string, use: (statement: SQLiteStatement) => Promise<T>): Promise<T> {
+    const statement = prepared.get(sql) ?? (await database.prepareAsync(sql));
+    prepared.set(sql, statement);
+    try {
+      return await use(statement);
+    } catch (error) {
+      // Resetting a statement that failed reports the failure again, so it is not used a second time.
+      prepared.delete(sql);
+      await statement.finalizeAsync().catch(() => undefined);
+      throw error;
+    }
+  }
+
+  return {
+    exec: (script) => database.execAsync(script),
+    run: (sql, params) => withStatement(sql, async (statement) => void (await statement.executeAsync(params))),
+    all: (sql, params) =>
+      withStatement(sql, async (statement) => {
+        const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
+        return result.getAllAsync();
+      }),
+    // Closing finalizes the prepared statements.
+    close: () => database.closeAsync(),
+  };
+}

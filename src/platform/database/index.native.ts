@@ -1,0 +1,13 @@
+import { openCurrentDatabase, stepDatabase } from './expoSqlite';
+import type { Database } from './types';
+
+export const openDatabase: Database['openDatabase'] = openCurrentDatabase;
+
+export const setDatabaseAside: Database['setDatabaseAside'] = async () => {
+  await stepDatabase(1);
+  return () => stepDatabase(-1);
+};
+
+// A phone runs one copy of the app, so nobody else can hold the database.
+export const takeOverDatabase: Database['takeOverDatabase'] = () => Promise.resolve();
+export const onDatabaseTakenOver: Database['onDatabaseTakenOver'] = () => () => undefined;

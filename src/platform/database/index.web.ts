@@ -1,0 +1,47 @@
+import { DatabaseBusy } from '@/core/ports/sql';
+import { explainStorageError } from '@/core/storageErrors';
+
+import { openCurrentDatabase, stepDatabase } from './expoSqlite';
+import { acquireLock, onAskedToLetGo, releaseLock, takeOverLock } from './tabLock';
+import type { Database } from './types';
+
+const FILES_HELD = /Access Handle|NoModificationAllowed|InvalidState/i;
+const RETRY_MS = 25;
+const RETRIES = 400;
+
+/** A page that has gone gives up its lock at once, but its worker may hold the files a moment longer. */
+async function onceFilesAreFree<T>(use: () => Promise<T>): Promise<T> {
+  for (let attempt = 0; attempt < RETRIES; attempt++) {
+    try {
+      return await use();
+    } catch (error) {
+      if (!FILES_HELD.test(String(error))) throw explainStorageError(error);
+      await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+    }
+  }
+  throw new DatabaseBusy();
+}
+
+export const openDatabase: Database['openDatabase'] = async () => {
+  await acquireLock();
+  try {
+    const driver = await onceFilesAreFree(openCurrentDatabase);
+    return { ...driver, close: () => driver.close().finally(releaseLock) };
+  } catch (error) {
+    releaseLock();
+    throw error;
+  }
+};
+
+async function stepWithLock(step: 1 | -1): Promise<void> {
+  await acquireLock();
+  await onceFilesAreFree(() => stepDatabase(step)).finally(releaseLock);
+}
+
+export const setDatabaseAside: Database['setDatabaseAside'] = async () => {
+  await stepWithLock(1);
+  return () => stepWithLock(-1);
+};
+
+export const takeOverDatabase: Database['takeOverDatabase'] = takeOverLock;
+export const onDatabaseTakenOver: Database['onDatabaseTakenOver'] = onAskedToLetGo;

@@ -1,0 +1,15 @@
+import type { SqlDriver } from '@/core/ports/sql';
+
+export interface Database {
+  /** Rejects with `DatabaseBusy` when another tab holds the database. */
+  openDatabase(): Promise<SqlDriver>;
+  /** Asks the tab that holds the database to let go. Once this resolves, `openDatabase` succeeds. */
+  takeOverDatabase(): Promise<void>;
+  /** `release` must close the store. Returns a function that stops listening. */
+  onDatabaseTakenOver(release: () => Promise<void>): () => void;
+  /**
+   * Keeps a damaged database and its photos as they are. The next one opened is new and empty. Resolves to a function
+   * that makes the damaged one current again. No database may be open during either.
+   */
+  setDatabaseAside(): Promise<() => Promise<void>>;
+}
