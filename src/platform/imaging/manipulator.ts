@@ -7,28 +7,28 @@ import type { Pixels, Region } from '@/core/ports/imaging';
 import { cropOf, shrinkSteps } from './geometry';
 import { decodePng } from './png';
 
-/** Lends a rendered image to `use`. Its native memory is freed straight after, not when the garbage collector runs. */
-async function lend<T>(context: ImageManipulatorContext, use: (image: ImageRef) => Promise<T>): Promise<T> {
+/** Lends a rendered image to `work`. Its native memory is freed straight after, not when the garbage collector runs. */
+async function lend<T>(context: ImageManipulatorContext, work: (image: ImageRef) => Promise<T>): Promise<T> {
   const image = await context.renderAsync().finally(() => context.release());
-  return use(image).finally(() => image.release());
+  return work(image).finally(() => image.release());
 }
 
 /** Upright, and downsampled while it is decoded, so that a large photo is never in memory whole. */
-export function withImage<T>(uri: string, edge: number, use: (image: ImageRef) => Promise<T>): Promise<T> {
-  return lend(ImageManipulator.manipulate(uri, { maxWidth: edge, maxHeight: edge }), use);
+export function withImage<T>(uri: string, edge: number, work: (image: ImageRef) => Promise<T>): Promise<T> {
+  return lend(ImageManipulator.manipulate(uri, { maxWidth: edge, maxHeight: edge }), work);
 }
 
 /** Android resizes in one bilinear step, which aliases when it shrinks by more than half. */
 export function withShrunk<T>(
   image: ImageRef,
   { edge, region }: { edge: number; region?: Region },
-  use: (image: ImageRef) => Promise<T>,
+  work: (image: ImageRef) => Promise<T>,
 ): Promise<T> {
   const context = ImageManipulator.manipulate(image);
   const crop = cropOf(image, region);
   if (region) context.crop({ originX: crop.x, originY: crop.y, width: crop.width, height: crop.height });
   for (const size of shrinkSteps(crop, edge)) context.resize(size);
-  return lend(context, use);
+  return lend(context, work);
 }
 
 async function encode(image: ImageRef, format: SaveFormat): Promise<Uint8Array> {
