@@ -6,11 +6,11 @@ import type { SqlDriver, SqlValue } from '@/core/ports/sql';
 const OPTIONS = { useNewConnection: true };
 
 /** A file cannot be renamed on web, so each database has a number. A tiny second database holds the current one. */
-async function withRegister<T>(use: (register: SQLiteDatabase, current: number) => Promise<T>): Promise<T> {
+async function withRegister<T>(work: (register: SQLiteDatabase, current: number) => Promise<T>): Promise<T> {
   const register = await openDatabaseAsync('current.db', OPTIONS);
   try {
     const row = await register.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
-    return await use(register, row?.user_version ?? 0);
+    return await work(register, row?.user_version ?? 0);
   } finally {
     await register.closeAsync();
   }
@@ -26,11 +26,11 @@ export async function openCurrentDatabase(): Promise<SqlDriver> {
   // The app has a fixed set of statements, and preparing one costs a trip to another thread.
   const prepared = new Map<string, SQLiteStatement>();
 
-  async function withStatement<T>(sql: string, use: (statement: SQLiteStatement) => Promise<T>): Promise<T> {
+  async function withStatement<T>(sql: string, work: (statement: SQLiteStatement) => Promise<T>): Promise<T> {
     const statement = prepared.get(sql) ?? (await database.prepareAsync(sql));
     prepared.set(sql, statement);
     try {
-      return await use(statement);
+      return await work(statement);
     } catch (error) {
       // Resetting a statement that failed reports the failure again, so it is not used a second time.
       prepared.delete(sql);

@@ -10,10 +10,10 @@ const RETRY_MS = 25;
 const RETRIES = 400;
 
 /** A page that has gone gives up its lock at once, but its worker may hold the files a moment longer. */
-async function onceFilesAreFree<T>(use: () => Promise<T>): Promise<T> {
+async function onceFilesAreFree<T>(work: () => Promise<T>): Promise<T> {
   for (let attempt = 0; attempt < RETRIES; attempt++) {
     try {
-      return await use();
+      return await work();
     } catch (error) {
       if (!FILES_HELD.test(String(error))) throw explainStorageError(error);
       await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
