@@ -9,10 +9,13 @@ interface Props {
   /** Leave it out where text beside the photo already says what it is. */
   label?: string;
   fit?: 'cover' | 'contain';
+  blur?: number;
+  /** Keeps every pixel, for zooming. Phones otherwise decode just enough to fill the view. */
+  sharp?: boolean;
   style?: StyleProp<ImageStyle>;
 }
 
-export function Photo({ file, label = '', fit = 'cover', style }: Props): ReactElement {
+export function Photo({ file, label = '', fit = 'cover', blur, sharp, style }: Props): ReactElement {
   const uri = usePhotoUri(file);
   // No disk cache: a purged photo must leave no copy behind.
   return (
@@ -21,6 +24,8 @@ export function Photo({ file, label = '', fit = 'cover', style }: Props): ReactE
       alt={label}
       accessibilityLabel={label}
       contentFit={fit}
+      blurRadius={blur}
+      allowDownscaling={!sharp}
       cachePolicy="memory"
       recyclingKey={file}
       draggable={false}

@@ -19,6 +19,7 @@ export const lightColors = {
   /** For controls that lie on a photo, in either theme. */
   photoScrim: 'rgba(0, 0, 0, 0.62)',
   onPhoto: '#FFFFFF',
+  photoStage: '#000000',
 };
 
 export type Colors = typeof lightColors;

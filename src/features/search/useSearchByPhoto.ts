@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useCallback } from 'react';
 import type { PickedPhoto } from '@/core/ports/imaging';
-import { useStore } from '@/features/app/services';
+import { usePhotoSearch, useStore } from '@/features/app/services';
 import { askForPhotos } from '@/features/intake/askForPhotos';
 import { openPhotoSearch } from './searches';
 
@@ -12,11 +12,13 @@ export async function askForSearchPhoto(originGroupId: string): Promise<PickedPh
 
 export function useSearchByPhoto(): (originGroupId: string, withinGroupId?: string) => Promise<void> {
   const store = useStore();
+  const photoSearch = usePhotoSearch();
   return useCallback(
     async (originGroupId, withinGroupId) => {
+      photoSearch.warmUp();
       const picked = await askForSearchPhoto(originGroupId);
       if (picked) openPhotoSearch(store, { originGroupId, withinGroupId, picked });
     },
-    [store],
+    [store, photoSearch],
   );
 }

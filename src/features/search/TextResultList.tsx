@@ -1,0 +1,64 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { FlatList, Platform, StyleSheet } from 'react-native';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Text } from '@/ui/Text';
+import { space, useTheme } from '@/ui/theme';
+import { resultHeight } from './rowStyles';
+import { TextRow, type TextRowHit } from './TextRow';
+import { useJump } from './useJump';
+import type { TextResults } from './useTextResults';
+
+interface Props {
+  results: TextResults;
+  onMore: () => void;
+  /** Given while the search is limited to one group. */
+  onSearchEverywhere?: () => void;
+}
+
+/** Rows are known by their place, so that a keystroke refills them instead of building new ones. */
+const placeOf = (_: TextRowHit, index: number): string => String(index);
+
+export function TextResultList({ results, onMore, onSearchEverywhere }: Props): ReactElement {
+  const { t } = useLingui();
+  const jump = useJump();
+  const height = resultHeight(useTheme().textScale);
+  const list = useRef<FlatList<TextRowHit>>(null);
+  const { question, query, hits, done } = results;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
+
+  if (hits.length === 0) {
+    return (
+      <EmptyState glyph={SearchX} title={t`No matches`} message={t`Try fewer or shorter words, or search by photo.`}>
+        {onSearchEverywhere && <Button label={t`Search everywhere`} onPress={onSearchEverywhere} />}
+      </EmptyState>
+    );
+  }
+  const total = (
+    <Text role="status" variant="caption" color="muted" style={styles.total}>
+      {done ? plural(hits.length, { one: '# result', other: '# results' }) : ' '}
+    </Text>
+  );
+  return (
+    <FlatList
+      ref={list}
+      data={hits}
+      keyExtractor={placeOf}
+      renderItem={({ item }) => <TextRow testID="result" hit={item} query={query} onPress={jump} />}
+      getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
+      ListFooterComponent={total}
+      initialNumToRender={12}
+      windowSize={5}
+      onEndReached={onMore}
+      onEndReachedThreshold={0.2}
+      keyboardShouldPersistTaps="handled"
+      // In a browser any scroll would count as a drag, and take the focus from the field.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ total: { padding: space.lg, textAlign: 'center' } });

@@ -1,0 +1,3 @@
+import type { UseDesktopInput } from './types';
+
+export const useDesktopInput: UseDesktopInput = () => undefined;

@@ -1,0 +1,15 @@
+import { readPhotoBlob } from '@/platform/files/browserFiles';
+import type { PhotoSharing } from './types';
+
+const asFile = (parts: Blob[]): File => new File(parts, 'photo.jpg', { type: 'image/jpeg' });
+
+export const { photoSupport, sharePhoto }: PhotoSharing = {
+  photoSupport: () => (navigator.canShare?.({ files: [asFile([])] }) ? 'with-text' : 'none'),
+  async sharePhoto({ file, title, text }) {
+    try {
+      await navigator.share({ title, text, files: [asFile([await readPhotoBlob(file)])] });
+    } catch (error) {
+      if (!(error instanceof DOMException && error.name === 'AbortError')) throw error;
+    }
+  },
+};
