@@ -1,9 +1,9 @@
 import { closeSync, fstatSync, openSync, readSync, writeSync } from 'node:fs';
 import { basename } from 'node:path';
-import type { ByteSink, OpenedFile } from '../src/core/ports/bytes';
+import type { ByteSource, OpenSink } from '../src/core/ports/bytes';
 
 /** Files on disk in the shapes that importers and backups take, for commands and tests. */
-export function openFile(path: string): OpenedFile {
+export function openFile(path: string): ByteSource & { close(): void } {
   const descriptor = openSync(path, 'r');
   return {
     name: basename(path),
@@ -16,7 +16,7 @@ export function openFile(path: string): OpenedFile {
   };
 }
 
-export function createFile(path: string): ByteSink & { close(): Promise<void> } {
+export function createFile(path: string): OpenSink {
   const descriptor = openSync(path, 'w');
   return {
     write: async (bytes) => void writeSync(descriptor, bytes),

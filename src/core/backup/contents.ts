@@ -1,4 +1,4 @@
-import { encodeText } from '../chunks';
+import { encodeText } from '../byteStreams';
 import type { Walk, WalkedNode } from '../export/walk';
 import type { StoredPhoto } from '../records';
 import { collectionJson } from './collectionJson';

@@ -4,13 +4,13 @@ import { createPacer, type TaskOptions } from '../task';
 import { addDocuments, addPhoto, type Collection } from './contents';
 import { photoPaths } from './format';
 import type { BackupReport } from './write';
-import { readDirectory } from './zip/directory';
+import { findDirectory, readDirectory } from './zip/directory';
 import { ZipWriter } from './zip/writer';
 
 /**
  * An automatic backup is an ordinary one cut into several ZIPs: packs of photos, and one with the two documents.
- * Files are only ever added whole, and old ones go only after the new documents are complete. So from the first
- * backup on, the folder holds a complete one at every moment.
+ * An update only adds files. The ones that it replaces go at a later start, once the new ones have proved readable,
+ * because no platform lets the app force them to disk. So the folder holds a complete backup at every moment.
  */
 const OWN_FILE = /^(photos|collection)-(\d+)\.zip$/;
 const PACK_BYTES = 128 * 1024 * 1024;
@@ -30,6 +30,12 @@ export interface FolderReport extends BackupReport {
   files: string[];
 }
 
+/** What a device remembers of its last automatic backup. */
+export interface FolderRun extends FolderReport {
+  /** The state of the collection that was saved. */
+  stamp: string;
+}
+
 export interface FolderOptions extends TaskOptions {
   /** Throws if the documents may be inconsistent. It runs before they count as complete. */
   confirm?: () => Promise<void>;
@@ -42,7 +48,7 @@ export async function updateFolder(
   { signal, onProgress, confirm, packBytes = PACK_BYTES }: FolderOptions = {},
 ): Promise<FolderReport> {
   const pace = createPacer(signal);
-  const before = (await folder.list()).filter((name) => OWN_FILE.test(name)).sort();
+  const before = await ownFiles(folder);
   const writer = new NumberedZips(folder, before, new Date(collection.header.createdAt), pace);
 
   const packOf = await readPacks(folder, before, pace);
@@ -83,10 +89,36 @@ export async function updateFolder(
     await writer.abandon();
   }
 
-  const keptNames = [...kept].map(({ name }) => name);
-  // In this order the old documents go before the packs that they name.
-  for (const name of before) if (!keptNames.includes(name)) await folder.remove(name);
-  return { photosLeftOut: leftOut.size, files: [...keptNames, ...writer.written] };
+  return { photosLeftOut: leftOut.size, files: [...[...kept].map(({ name }) => name), ...writer.written] };
+}
+
+/** If the backup made of `files` is still whole, removes the older files that it replaced. Says whether it is. */
+export async function settleFolder(folder: BackupFolder, files: string[]): Promise<boolean> {
+  const present = await ownFiles(folder);
+  for (const name of files) {
+    if (!present.includes(name) || !(await readsAsZip(findDirectory(await folder.open(name))))) return false;
+  }
+  // Newer packs are from an update that was interrupted, and the next one goes on from them.
+  const newest = Math.max(...files.map(numberOf));
+  // By name, old documents go before the packs that they need.
+  for (const name of present) if (!files.includes(name) && numberOf(name) < newest) await folder.remove(name);
+  return true;
+}
+
+const numberOf = (name: string): number => Number(OWN_FILE.exec(name)?.[2]);
+
+async function ownFiles(folder: BackupFolder): Promise<string[]> {
+  return (await folder.list()).filter((name) => OWN_FILE.test(name)).sort();
+}
+
+async function readsAsZip(reading: Promise<unknown>): Promise<boolean> {
+  try {
+    await reading;
+    return true;
+  } catch (error) {
+    if (error instanceof UserError) return false;
+    throw error;
+  }
 }
 
 /** Which pack holds each photo. A pack that was never finished holds none. */
@@ -94,16 +126,11 @@ async function readPacks(folder: BackupFolder, names: string[], pace: () => Prom
   const packOf = new Map<string, Pack>();
   for (const name of names.filter((name) => name.startsWith('photos'))) {
     const file = await folder.open(name);
-    try {
-      const paths: string[] = [];
-      await readDirectory(file, pace, (path) => void (path.startsWith('photos/') && paths.push(path)));
-      const pack = { name, size: file.size, photos: paths.length, inUse: 0 };
-      for (const path of paths) packOf.set(path, pack);
-    } catch (error) {
-      if (!(error instanceof UserError)) throw error;
-    } finally {
-      file.close();
-    }
+    const paths: string[] = [];
+    const reading = readDirectory(file, pace, (path) => void (path.startsWith('photos/') && paths.push(path)));
+    if (!(await readsAsZip(reading))) continue;
+    const pack = { name, size: file.size, photos: paths.length, inUse: 0 };
+    for (const path of paths) packOf.set(path, pack);
   }
   return packOf;
 }
@@ -127,7 +154,7 @@ class NumberedZips {
     private readonly date: Date,
     private readonly pace: () => Promise<void>,
   ) {
-    this.number = Math.max(0, ...existing.map((name) => Number(OWN_FILE.exec(name)?.[2])));
+    this.number = Math.max(0, ...existing.map(numberOf));
   }
 
   async open(kind: 'photos' | 'collection'): Promise<ZipWriter> {
@@ -147,7 +174,7 @@ class NumberedZips {
     this.current = null;
   }
 
-  /** The failure that led here is the one to report. A file that stays behind is removed by the next backup. */
+  /** The failure that led here is the one to report. A file that stays behind is removed later. */
   async abandon(): Promise<void> {
     if (!this.current) return;
     await this.current.close().catch(() => undefined);

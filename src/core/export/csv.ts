@@ -1,18 +1,7 @@
 import Papa from 'papaparse';
+import { EXPORT_HEADER, guard } from './csvCells';
 import { joinEscaped } from './escapedList';
 import type { Walk } from './walk';
-
-/** The importer knows the app's own files by this header, in either language of the app. */
-export const EXPORT_HEADER = ['type', 'group', 'name', 'description', 'link', 'tags', 'created', 'full_text'];
-
-/** What a spreadsheet would run as a formula or turn into a number or a date, and the guard itself. */
-const NEEDS_GUARD = /^[\s=+\-@'＝＋－＠]|^[\d.,:/%e\-+ ]*\d%?$/i;
-
-const guard = (text: string): string => (NEEDS_GUARD.test(text) ? `'${text}` : text);
-
-export function removeGuard(cell: string): string {
-  return cell.startsWith("'") ? cell.slice(1) : cell;
-}
 
 /** Every cell is quoted, so a spreadsheet that splits at semicolons cannot start a formula in the middle of one. */
 const line = (cells: string[]): string => `${Papa.unparse([cells], { quotes: true })}\r\n`;

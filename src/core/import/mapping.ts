@@ -1,4 +1,4 @@
-import { EXPORT_HEADER } from '../export/csv';
+import { EXPORT_HEADER } from '../export/csvCells';
 import { guessMeanings, headerKey, type Meaning } from './columns';
 import { orderShownBy } from './dates';
 import type { Row, Table } from './table';
@@ -60,4 +60,12 @@ export function guessMapping(table: Table, hasHeader = table.hasHeader): Mapping
     return orders.has('dayFirst') ? 'dayFirst' : 'monthFirst';
   });
   return { hasHeader, meanings };
+}
+
+/** An item has one name and one link, so the column that gave it before is kept as a detail. */
+export function withMeaning(mapping: Mapping, column: number, meaning: Meaning): Mapping {
+  const exclusive = meaning === 'name' || meaning === 'link';
+  const change = (old: Meaning, at: number): Meaning =>
+    at === column ? meaning : exclusive && old === meaning ? 'detail' : old;
+  return { ...mapping, meanings: mapping.meanings.map(change) };
 }

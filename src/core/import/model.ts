@@ -25,6 +25,8 @@ export interface ImportPlan {
   nodes: ImportedNode[];
   skipped: Skipped[];
   notices: Message[];
+  /** Of the deepest group. */
+  depth: number;
 }
 
 export function pathOf(group: ImportedNode | null): string[] {

@@ -21,7 +21,7 @@ export interface Folder {
 
 /** Every format's reader feeds this, so the rules on limits, depth and repeats are the same for all. */
 export class PlanBuilder {
-  readonly plan: ImportPlan = { nodes: [], skipped: [], notices: [] };
+  readonly plan: ImportPlan = { nodes: [], skipped: [], notices: [], depth: 0 };
   readonly top: Folder = { group: null, depth: 0, children: new Map() };
   private readonly repeats = new Map<string, number>();
   private groupCount = 0;
@@ -48,6 +48,7 @@ export class PlanBuilder {
     const group: ImportedNode = { ...cleanItemText({ name }), type: 'group', parent: home, origin, createdAt };
     this.plan.nodes.push(group);
     const folder = { group, depth: parent.depth + 1, children: new Map() };
+    this.plan.depth = Math.min(MAX_DEPTH, Math.max(this.plan.depth, folder.depth));
     parent.children.set(wholeName, folder);
     return folder;
   }

@@ -1,4 +1,4 @@
-import { removeGuard } from '../export/csv';
+import { removeGuard } from '../export/csvCells';
 import { splitEscaped } from '../export/escapedList';
 import { createPacer, type TaskOptions } from '../task';
 import { headerLabel, isTakeoutList, type Meaning } from './columns';

@@ -1,4 +1,4 @@
-import { readSlices } from '../chunks';
+import { readSlices } from '../byteStreams';
 import type { ByteSource } from '../ports/bytes';
 import { createPacer, type TaskOptions } from '../task';
 import { archive, notText } from './problems';

@@ -11,16 +11,15 @@ export interface ByteSink {
   write(bytes: Uint8Array): Promise<void>;
 }
 
-/** A file that the user or the system opened for reading. */
-export interface OpenedFile extends ByteSource {
-  close(): void;
+export interface OpenSink extends ByteSink {
+  close(): Promise<void>;
 }
 
 /** A folder for automatic backups. It holds only files that this app wrote. */
 export interface BackupFolder {
   /** Rejects when the folder is gone or closed to the app. */
   list(): Promise<string[]>;
-  open(name: string): Promise<OpenedFile>;
-  create(name: string): Promise<ByteSink & { close(): Promise<void> }>;
+  open(name: string): Promise<ByteSource>;
+  create(name: string): Promise<OpenSink>;
   remove(name: string): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { readSlices } from '../../chunks';
+import { readSlices } from '../../byteStreams';
 import type { ByteSource } from '../../ports/bytes';
 import { cutShort, damagedZip, notZip } from '../problems';
 import * as zip from './records';
@@ -67,7 +67,7 @@ function readEntry(view: DataView, at: number, extraStart: number, extraEnd: num
   return entry;
 }
 
-async function findDirectory(source: ByteSource): Promise<Directory> {
+export async function findDirectory(source: ByteSource): Promise<Directory> {
   // The end record is followed only by a comment of up to 65,535 bytes.
   const tailStart = Math.max(0, source.size - zip.MAX_16 - zip.END_BYTES - zip.END_64_LOCATOR_BYTES);
   const tail = zip.viewOf(await source.read(tailStart, source.size - tailStart));

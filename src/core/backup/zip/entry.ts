@@ -1,6 +1,6 @@
 import { buf as crc32 } from 'crc-32';
 import { Inflate } from 'fflate';
-import { readSlices, slices } from '../../chunks';
+import { readSlices, slices } from '../../byteStreams';
 import type { ByteSource } from '../../ports/bytes';
 import { damagedEntry, encrypted, largerThanDeclared, unknownCompression } from '../problems';
 import * as zip from './records';

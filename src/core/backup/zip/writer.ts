@@ -1,6 +1,6 @@
 import { buf as crc32 } from 'crc-32';
 import { Deflate } from 'fflate';
-import { BufferedSink, slices } from '../../chunks';
+import { BufferedSink, slices } from '../../byteStreams';
 import type { ByteSink } from '../../ports/bytes';
 import * as zip from './records';
 

@@ -1,0 +1,33 @@
+import { expect } from '@playwright/test';
+import type { App } from './App';
+
+export type Upload = string | { name: string; mimeType: string; buffer: Buffer };
+
+export const textFile = (name: string, text: string) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+
+/** Presses a button that opens the file chooser, and answers it. */
+export async function pickWith(app: App, button: string | RegExp, files: Upload | Upload[]) {
+  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.press(button)]);
+  await chooser.setFiles(files as string);
+}
+
+/** From Home to a file's preview. */
+export async function previewFile(app: App, file: Upload) {
+  await app.press('Settings');
+  await app.press(/^Import/);
+  await pickWith(app, 'Choose a file', file);
+}
+
+/** From Home, and back there. */
+export async function importFile(app: App, file: Upload) {
+  await previewFile(app, file);
+  await app.press(/^Import \d/);
+  await expect(app.text(/^Imported \d/)).toBeVisible({ timeout: 120_000 });
+}
+
+/** From Home: "Link 1" to "Link N" in one group, which is left open. */
+export async function importLinks(app: App, groupName: string, count: number) {
+  const rows = Array.from({ length: count }, (_, at) => `Link ${at + 1},https://example.com/${at + 1},${groupName}`);
+  await importFile(app, textFile('links.csv', ['name,link,group', ...rows].join('\n')));
+  await app.open(groupName);
+}

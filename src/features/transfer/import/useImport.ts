@@ -1,0 +1,81 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { UserError } from '@/core/errors';
+import type { ImportPreview } from '@/core/import/importFile';
+import type { Mapping } from '@/core/import/mapping';
+import { type PlanSummary, summarize } from '@/core/import/summary';
+import type { TaskOptions } from '@/core/task';
+import { countNew, importPlan } from '@/data/transfer/import';
+import { pickFiles } from '@/platform/documents';
+import { say, showDone } from '@/ui/feedback';
+import { withProgress } from '@/ui/withProgress';
+import { groupAddress } from '../../app/addresses';
+import { useSettings, useStore } from '../../app/services';
+import { describeCounts } from '../../nodes/summaries';
+
+export interface PendingImport {
+  preview: ImportPreview;
+  summary: PlanSummary;
+  /** What the collection does not have yet. */
+  fresh: { groups: number; items: number };
+}
+
+interface ImportFlow {
+  pending: PendingImport | null;
+  /** Why the last file was refused. */
+  refusal: string | null;
+  pickFile(): Promise<void>;
+  remap(mapping: Mapping): Promise<void>;
+  finish(groupName: string | null): Promise<void>;
+}
+
+const loadImporter = (): Promise<typeof import('@/core/import/importFile')> => import('@/core/import/importFile');
+
+export function useImport(): ImportFlow {
+  const store = useStore();
+  const { rootId } = useSettings();
+  const [pending, setPending] = useState<PendingImport | null>(null);
+  const [refusal, setRefusal] = useState<string | null>(null);
+
+  async function read(job: (options: TaskOptions) => Promise<ImportPreview>): Promise<void> {
+    const next = await withProgress(t`Reading…`, async (options) => {
+      const preview = await job(options);
+      return { preview, summary: summarize(preview), fresh: await countNew(store, preview, options.signal) };
+    });
+    setPending(next);
+    setRefusal(null);
+  }
+
+  async function pickFile(): Promise<void> {
+    const picked = await pickFiles({ multiple: false });
+    if (!picked) return;
+    try {
+      await read(async (options) => (await loadImporter()).previewImport(picked.files[0], options));
+    } catch (error) {
+      if (!(error instanceof UserError)) throw error;
+      setPending(null);
+      setRefusal(say(error.text));
+    } finally {
+      picked.release();
+    }
+  }
+
+  async function remap(mapping: Mapping): Promise<void> {
+    const { file, sheet } = pending?.preview ?? {};
+    if (file && sheet)
+      await read(async (options) => (await loadImporter()).previewSheet(file, sheet.table, mapping, options));
+  }
+
+  async function finish(groupName: string | null): Promise<void> {
+    if (!pending) return;
+    const { added, topIds, undo } = await withProgress(t`Importing…`, (options) =>
+      importPlan(store, pending.preview, { groupName }, options),
+    );
+    router.dismissTo(groupAddress(rootId, rootId, topIds[0]));
+    const counts = describeCounts(added.items > 0 ? 0 : added.groups, added.items);
+    showDone(t`Imported ${counts}`, undo);
+  }
+
+  return { pending, refusal, pickFile, remap, finish };
+}
