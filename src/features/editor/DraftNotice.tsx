@@ -3,8 +3,8 @@ import { router, useFocusEffect } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { shorten } from '@/core/import/fitText';
 import type { ItemDraft } from '@/core/records';
-import { truncateVisible } from '@/core/text/length';
 import { discardDraft, listDrafts } from '@/data/actions/drafts';
 import { useStore } from '@/features/app/services';
 import { Button } from '@/ui/Button';
@@ -35,7 +35,7 @@ export function DraftNotice(): ReactElement | null {
     await discardDraft(store, draft.id);
     await look();
   };
-  const name = truncateVisible(draft.name.trim(), SHOWN_NAME_LENGTH);
+  const name = shorten(draft.name.trim(), SHOWN_NAME_LENGTH);
   return (
     <Notice
       glyph={PencilLine}

@@ -36,7 +36,10 @@ function countOf(text: string, limit: number): string | undefined {
 
 export function TextFields({ draft, onChange, autoFocus, onFocus, onBlur, ref }: Props): ReactElement {
   const { t } = useLingui();
-  const inputs = useRef<Partial<Record<Field, TextInputInstance | null>>>({});
+  const nameInput = useRef<TextInputInstance>(null);
+  const descriptionInput = useRef<TextInputInstance>(null);
+  const linkInput = useRef<TextInputInstance>(null);
+  const tagsInput = useRef<TextInputInstance>(null);
   const [checked, setChecked] = useState(false);
   const [link, setLink] = useState<'hidden' | 'present' | 'asked'>(draft.link ? 'present' : 'hidden');
   const [tags, setTags] = useState<typeof link>(draft.tags.length > 0 ? 'present' : 'hidden');
@@ -48,7 +51,8 @@ export function TextFields({ draft, onChange, autoFocus, onFocus, onBlur, ref }:
       const wrong = FIELDS.find((field) => problems[field]);
       if (!wrong) return true;
       setChecked(true);
-      inputs.current[wrong]?.focus();
+      const inputs = { name: nameInput, description: descriptionInput, link: linkInput, tags: tagsInput };
+      inputs[wrong].current?.focus();
       AccessibilityInfo.announceForAccessibility(say(problems[wrong]!));
       return false;
     },
@@ -57,17 +61,13 @@ export function TextFields({ draft, onChange, autoFocus, onFocus, onBlur, ref }:
   const shared = (field: Field) => {
     // An empty name is no mistake until Save is pressed.
     const problem = field === 'name' && !text.name && !checked ? undefined : problems[field];
-    return {
-      ref: (input: TextInputInstance | null) => void (inputs.current[field] = input),
-      error: problem && say(problem),
-      onFocus,
-      onBlur,
-    };
+    return { error: problem && say(problem), onFocus, onBlur };
   };
 
   return (
     <>
       <TextField
+        ref={nameInput}
         {...shared('name')}
         label={t`Name`}
         hint={countOf(text.name, MAX_NAME_LENGTH)}
@@ -76,9 +76,10 @@ export function TextFields({ draft, onChange, autoFocus, onFocus, onBlur, ref }:
         enterKeyHint="next"
         blurOnSubmit={false}
         onChangeText={(name) => onChange({ name })}
-        onSubmitEditing={() => inputs.current.description?.focus()}
+        onSubmitEditing={() => descriptionInput.current?.focus()}
       />
       <TextField
+        ref={descriptionInput}
         {...shared('description')}
         multiline
         label={t`Description`}
@@ -90,6 +91,7 @@ export function TextFields({ draft, onChange, autoFocus, onFocus, onBlur, ref }:
       {link !== 'hidden' && (
         <View style={styles.link}>
           <TextField
+            ref={linkInput}
             {...shared('link')}
             label={t`Link`}
             value={draft.link}
@@ -104,6 +106,7 @@ export function TextFields({ draft, onChange, autoFocus, onFocus, onBlur, ref }:
       )}
       {tags !== 'hidden' && (
         <TagsField
+          ref={tagsInput}
           {...shared('tags')}
           tags={draft.tags}
           autoFocus={tags === 'asked'}

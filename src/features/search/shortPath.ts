@@ -1,4 +1,4 @@
-import { truncateVisible } from '@/core/text/length';
+import { shorten } from '@/core/import/fitText';
 import { formatPath } from '@/ui/format';
 
 const LEVELS = 3;
@@ -6,9 +6,8 @@ const OUTER_NAME_LENGTH = 16;
 
 /** A path for one line. Its end says the most, so outer groups are shortened or left out first. */
 export function shortPath(path: readonly { name: string }[]): string {
-  const shown = path.slice(-LEVELS).map(({ name }, index, all) => {
-    const kept = index === all.length - 1 ? name : truncateVisible(name, OUTER_NAME_LENGTH);
-    return { name: kept === name ? name : `${kept.trimEnd()}…` };
-  });
+  const shown = path
+    .slice(-LEVELS)
+    .map(({ name }, index, all) => ({ name: index < all.length - 1 ? shorten(name, OUTER_NAME_LENGTH) : name }));
   return formatPath(path.length > LEVELS ? [{ name: '…' }, ...shown] : shown);
 }

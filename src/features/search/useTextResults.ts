@@ -41,7 +41,7 @@ export function useTextResults({ query, tag, withinGroupId }: Request): { result
   // Undo can bring back a deleted hit while the list is in view.
   useEffect(() => {
     if (!focused) return undefined;
-    const subscription = store.changes$.subscribe(() => setRevision((count) => count + 1));
+    const subscription = store.changes$.subscribe(({ nodes }) => nodes && setRevision((count) => count + 1));
     return () => subscription.unsubscribe();
   }, [store, focused]);
 

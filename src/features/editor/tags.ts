@@ -1,0 +1,25 @@
+import { foldPhrase } from '@/core/text/fold';
+import { cleanTags } from '@/core/text/itemText';
+
+const SEPARATOR = /[,，、]/;
+
+export function splitTags(text: string): string[] {
+  return cleanTags(text.split(SEPARATOR));
+}
+
+/** Known tags to offer under the field, each with the field's text once it is chosen. */
+export function offerTags(text: string, known: string[]): { tag: string; completed: string }[] {
+  const pieces = text.split(SEPARATOR);
+  const used = new Set(pieces.map(foldPhrase));
+  const typing = foldPhrase(pieces[pieces.length - 1]);
+  const folded = known.map((tag) => ({ tag, key: foldPhrase(tag) }));
+  const unused = folded.filter(({ key }) => !used.has(key));
+  // The last piece is completed, unless it already is a whole tag.
+  const unfinished = typing !== '' && !folded.some(({ key }) => key === typing);
+  const completions = unfinished ? unused.filter(({ key }) => key.startsWith(typing)) : [];
+  const before = cleanTags(completions.length > 0 ? pieces.slice(0, -1) : pieces);
+  return (completions.length > 0 ? completions : unused).map(({ tag }) => ({
+    tag,
+    completed: `${[...before, tag].join(', ')}, `,
+  }));
+}
