@@ -13,7 +13,8 @@ import type { Store } from './store';
 import { readPopularTags, type TagCount } from './tagCounts';
 import { readChildIds, readIndex } from './tree/children';
 import { topmost } from './tree/lineage';
-import { liveAmong, locate, readLineages } from './tree/locate';
+import { locate, readLineages } from './tree/locate';
+import { HIDDEN_PARENTS } from './tree/scope';
 import { problemWithTarget } from './tree/treeEditor';
 import { walk, type TreeEntry } from './tree/walk';
 import { watch, whileOpen } from './watch';
@@ -151,28 +152,10 @@ export function watchTotals(store: Store): Observable<Totals> {
   return watch(store, ['nodes', 'features'], () => getTotals(store));
 }
 
-async function liveNodes(store: Store, ids: string[]): Promise<TreeNode[]> {
-  return (await locate(store, ids)).flatMap((found) => found?.node ?? []);
-}
-
 /** The items last added or edited, newest first. */
 export async function recentItems(store: Store, limit: number): Promise<TreeNode[]> {
-  const ids: string[] = [];
-  let before = ['\uffff', ''];
-  // The pages grow, because a large group that was deleted may have to be passed over.
-  for (let size = limit; ids.length < limit; size = Math.min(size * 4, 1024)) {
-    const [json] = await store.sql.column<string>(
-      `SELECT json_group_array(json_array(updatedAt, id)) FROM (SELECT updatedAt, id FROM nodes
-       WHERE type = 'item' AND (updatedAt, id) < (?, ?) ORDER BY updatedAt DESC, id DESC LIMIT ?)`,
-      [...before, size],
-    );
-    const rows = JSON.parse(json) as [updatedAt: string, id: string][];
-    const pageIds = rows.map(([, id]) => id);
-    ids.push(...(await liveAmong(store.sql, pageIds)));
-    if (rows.length < size) break;
-    before = rows[size - 1];
-  }
-  return liveNodes(store, ids.slice(0, limit));
+  const clause = `WHERE type = 'item' AND parentId NOT IN (${HIDDEN_PARENTS}) ORDER BY updatedAt DESC, id DESC LIMIT ?`;
+  return (await store.table('nodes').select(clause, [limit])).map(toNode);
 }
 
 export function popularTags(store: Store, limit: number): Promise<TagCount[]> {
@@ -184,7 +167,8 @@ export async function findByLink(store: Store, link: string): Promise<TreeNode[]
   const identity = linkIdentity(link);
   if (!identity) return [];
   const ids = await store.sql.column<string>('SELECT nodeId FROM text_rows WHERE linkHash = ?', [hashLink(link)]);
-  return (await liveNodes(store, ids)).filter((node) => linkIdentity(node.link) === identity);
+  const nodes = (await locate(store, ids)).flatMap((found) => found?.node ?? []);
+  return nodes.filter((node) => linkIdentity(node.link) === identity);
 }
 
 /** All that a group holds, without the group itself: parents first, groups before items, in the user's order. */

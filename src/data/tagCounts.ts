@@ -1,9 +1,10 @@
 import { chunks } from '@/core/chunks';
 
-import { Anchor, type NodeDocument } from './schema/documents';
+import type { NodeDocument } from './schema/documents';
 import type { Reader } from './sqlite/connection';
 import { DOCUMENTS_PER_STEP, type Change } from './sqlite/pendingWrites';
 import type { Transaction } from './transaction';
+import { HIDDEN_PARENTS } from './tree/scope';
 
 export interface TagCount {
   tag: string;
@@ -50,15 +51,11 @@ export async function updateTagCounts(tx: Transaction, changes: Change<NodeDocum
 /** The whole database's counts less those of hidden groups, which are few. */
 export async function readPopularTags(sql: Reader, limit: number): Promise<TagCount[]> {
   const rows = await sql.all<[string, number]>(
-    `WITH RECURSIVE hidden(id) AS (
-       SELECT value FROM json_each(?)
-       UNION SELECT nodes.id FROM hidden CROSS JOIN nodes ON nodes.parentId = hidden.id AND nodes.type = 'group'
-     )
-     SELECT tag, sum(count) AS total FROM (
+    `SELECT tag, sum(count) AS total FROM (
        SELECT tag, count FROM tag_counts WHERE groupId = '${EVERYWHERE}'
-       UNION ALL SELECT tag, -count FROM hidden CROSS JOIN tag_counts ON groupId = hidden.id
+       UNION ALL SELECT tag, -count FROM tag_counts WHERE groupId IN (${HIDDEN_PARENTS})
      ) GROUP BY tag HAVING total > 0 ORDER BY total DESC, tag LIMIT ?`,
-    [JSON.stringify([Anchor.trash, Anchor.staged, Anchor.purging]), limit],
+    [limit],
   );
   return rows.map(([tag, count]) => ({ tag, count }));
 }

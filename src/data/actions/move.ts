@@ -4,8 +4,10 @@ import { comparator, keyBetween, sortInSteps, type SortOrder } from '@/core/tree
 import type { NodeDocument } from '../schema/documents';
 import type { Store } from '../store';
 import type { Transaction } from '../transaction';
-import { readChildIds, readIndex } from '../tree/children';
+import { readChildIds } from '../tree/children';
 import { undoWith, type Undo } from './undo';
+
+type Neighbours = [before: number | undefined, after: number | undefined];
 
 const TYPES: NodeType[] = ['group', 'item'];
 
@@ -16,33 +18,54 @@ async function renumber(tx: Transaction, orderedIds: string[]): Promise<void> {
   }
 }
 
-async function placeAt(tx: Transaction, node: NodeDocument, parent: NodeDocument, wantedIndex: number): Promise<void> {
-  const others = (node.type === 'group' ? parent.groupCount : parent.itemCount) - 1;
-  const index = Math.max(0, Math.min(wantedIndex, others));
+/** The keys on either side of a place among the node's siblings. They are counted from the nearer end of the list. */
+async function keysAround(tx: Transaction, node: NodeDocument, index: number, siblings: number): Promise<Neighbours> {
+  const fromEnd = index > siblings / 2;
+  const skipped = fromEnd ? siblings - index : index;
+  const direction = fromEnd ? 'DESC' : 'ASC';
   const keys = await tx.sql.column<number>(
-    'SELECT sortKey FROM nodes WHERE parentId = ? AND type = ? AND id != ? ORDER BY sortKey, id LIMIT 2 OFFSET ?',
-    [parent.id, node.type, node.id, Math.max(0, index - 1)],
+    `SELECT sortKey FROM nodes WHERE parentId = ? AND type = ? AND id != ?
+     ORDER BY sortKey ${direction}, id ${direction} LIMIT 2 OFFSET ?`,
+    [node.parentId, node.type, node.id, Math.max(0, skipped - 1)],
   );
-  const sortKey = index === 0 ? keyBetween(undefined, keys[0]) : keyBetween(keys[0], keys[1]);
-  if (sortKey !== null) return tx.nodes.put({ ...node, sortKey });
+  const [outer, inner] = skipped === 0 ? [undefined, keys[0]] : keys;
+  return fromEnd ? [inner, outer] : [outer, inner];
+}
 
-  const ids = (await readChildIds(tx.sql, parent.id, node.type)).filter((id) => id !== node.id);
-  ids.splice(index, 0, node.id);
+/** Returns a sortKey that stands for the node's former place. */
+async function placeAt(
+  tx: Transaction,
+  node: NodeDocument,
+  parent: NodeDocument,
+  wantedIndex: number,
+): Promise<number> {
+  const siblings = (node.type === 'group' ? parent.groupCount : parent.itemCount) - 1;
+  const index = Math.max(0, Math.min(wantedIndex, siblings));
+  const [before, after] = await keysAround(tx, node, index, siblings);
+  if ((before ?? -Infinity) < node.sortKey && node.sortKey < (after ?? Infinity)) return node.sortKey;
+  const sortKey = keyBetween(before, after);
+  if (sortKey !== null) {
+    tx.nodes.put({ ...node, sortKey });
+    return node.sortKey;
+  }
+
+  const ids = await readChildIds(tx.sql, parent.id, node.type);
+  const formerIndex = ids.indexOf(node.id);
+  ids.splice(index, 0, ...ids.splice(formerIndex, 1));
   await renumber(tx, ids);
+  return formerIndex + (index < formerIndex ? 1.5 : 0.5);
 }
 
 /** `toIndex` is where the node ends up among its siblings of one type. */
 export async function reorderNode(store: Store, id: string, toIndex: number): Promise<Undo> {
   const from = await store.write(async (tx, tree) => {
     const node = await tree.liveNode(id);
-    const index = await readIndex(tx.sql, id);
-    if (index !== toIndex) await placeAt(tx, node, tree.node(node.parentId), toIndex);
-    return { parentId: node.parentId, index };
+    return { parentId: node.parentId, sortKey: await placeAt(tx, node, tree.node(node.parentId), toIndex) };
   });
 
-  return undoWith(store, async (tx, tree) => {
+  return undoWith(store, async (_, tree) => {
     const [node] = await tree.selection([id]);
-    if (node?.parentId === from.parentId) await placeAt(tx, node, tree.node(node.parentId), from.index);
+    if (node?.parentId === from.parentId) tree.update(id, { sortKey: from.sortKey });
   });
 }
 

@@ -3,11 +3,12 @@ import { chunks } from '@/core/chunks';
 import { Anchor } from '../schema/documents';
 import { DROP_EMPTY_SEGMENTS } from '../search/signatureTable';
 import { IN_LIST } from '../sqlite/connection';
-import { DOCUMENTS_PER_STEP } from '../sqlite/pendingWrites';
 import type { Store } from '../store';
+import { withSubgroups } from '../tree/scope';
 import { dropImages, imagesOfItems } from './images';
 import { sweepFiles } from './photos';
 
+const NODES_PER_COMMIT = 1000;
 const PAGES_RETURNED_AT_ONCE = 1000;
 
 /** Empties these groups, taking only nodes that hold nothing, so that no commit leaves an orphan. */
@@ -17,7 +18,7 @@ async function deleteChildren(store: Store, groupIds: string[]): Promise<void> {
       tx.isOutOfSight = true;
       const nodes = await tx.nodes.select(
         `AS node WHERE parentId ${IN_LIST}
-         AND NOT EXISTS (SELECT 1 FROM nodes WHERE parentId = node.id) LIMIT ${DOCUMENTS_PER_STEP}`,
+         AND NOT EXISTS (SELECT 1 FROM nodes WHERE parentId = node.id) LIMIT ${NODES_PER_COMMIT}`,
         [JSON.stringify(groupIds)],
       );
       for (const node of nodes) tx.nodes.remove(node.id);
@@ -42,14 +43,10 @@ async function returnFreePages(store: Store): Promise<void> {
 export async function finishPurges(store: Store): Promise<void> {
   const waiting = await store.sql.column('SELECT 1 FROM nodes WHERE parentId = ? LIMIT 1', [Anchor.purging]);
   if (waiting.length > 0) {
-    const [json] = await store.sql.column<string>(
-      `WITH RECURSIVE doomed(id) AS (
-         SELECT ? UNION SELECT nodes.id FROM doomed CROSS JOIN nodes ON nodes.parentId = doomed.id AND type = 'group'
-       ) SELECT json_group_array(id) FROM doomed`,
-      [Anchor.purging],
-    );
+    const doomed = `SELECT json_group_array(id) FROM (${withSubgroups('SELECT ?')})`;
+    const [json] = await store.sql.column<string>(doomed, [Anchor.purging]);
     const deepestFirst = (JSON.parse(json) as string[]).reverse();
-    for (const groupIds of chunks(deepestFirst, DOCUMENTS_PER_STEP)) await deleteChildren(store, groupIds);
+    for (const groupIds of chunks(deepestFirst, NODES_PER_COMMIT)) await deleteChildren(store, groupIds);
     await store.write(async (tx) => tx.run(DROP_EMPTY_SEGMENTS));
     await returnFreePages(store);
   }

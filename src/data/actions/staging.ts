@@ -1,4 +1,3 @@
-import { chunks } from '@/core/chunks';
 import type { StoredPhoto } from '@/core/records';
 import { createPacer, stopIfCancelled, type TaskOptions } from '@/core/task';
 
@@ -36,8 +35,9 @@ export interface Staging {
   discard(): Promise<void>;
 }
 
-/** Large enough that commits cost little, and small enough that a tap on Save meanwhile need not wait long. */
-const NODES_PER_COMMIT = 2000;
+/** Each commit rewrites much of the indexes, so commits grow with the job, up to about a second's work. */
+const SMALLEST_COMMIT = 1000;
+const LARGEST_COMMIT = 8000;
 const PHOTO_IDS_PER_COMMIT = 64;
 
 /** The origins that the collection has already. */
@@ -89,9 +89,11 @@ export async function beginStaging(store: Store, plan: StagingPlan): Promise<Sta
     },
 
     async add(nodes, { signal, onProgress } = {}) {
-      let done = 0;
-      for (const batch of chunks(nodes, NODES_PER_COMMIT)) {
+      for (let done = 0; done < nodes.length;) {
         checkOpen();
+        const staged = hidden.added.groups + hidden.added.items;
+        const batch = nodes.slice(done, done + Math.max(SMALLEST_COMMIT, Math.min(staged, LARGEST_COMMIT)));
+        done += batch.length;
         try {
           stopIfCancelled(signal);
           await store.write((tx, tree) => hidden.add(tx, tree, batch), signal);
@@ -102,7 +104,7 @@ export async function beginStaging(store: Store, plan: StagingPlan): Promise<Sta
         const photoIds = batch.flatMap((node) => node.photos ?? []).map((photo) => photo.id);
         release(photoIds);
         for (const id of photoIds) unclaimed.delete(id);
-        onProgress?.((done += batch.length), nodes.length);
+        onProgress?.(done, nodes.length);
       }
     },
 

@@ -30,7 +30,8 @@ const TABLES = `
   CREATE TABLE IF NOT EXISTS feature_vectors (id TEXT PRIMARY KEY, imageId TEXT, algoVersion INTEGER, bytes BLOB);
   CREATE TABLE IF NOT EXISTS feature_details (id TEXT PRIMARY KEY, bytes BLOB);
   CREATE TABLE IF NOT EXISTS tag_counts (groupId TEXT, tag TEXT, count INTEGER, PRIMARY KEY (groupId, tag)) WITHOUT ROWID;
-  CREATE TABLE IF NOT EXISTS text_rows (id INTEGER PRIMARY KEY, nodeId TEXT, linkHash INTEGER, name TEXT, other TEXT);
+  CREATE TABLE IF NOT EXISTS text_rows
+    (id INTEGER PRIMARY KEY, name TEXT, other TEXT, parentId TEXT, nodeId TEXT, linkHash INTEGER);
   CREATE INDEX IF NOT EXISTS text_rows_name ON text_rows (name);
   CREATE INDEX IF NOT EXISTS text_rows_linkHash ON text_rows (linkHash) WHERE linkHash IS NOT NULL;
   CREATE TABLE IF NOT EXISTS text_signatures (id INTEGER PRIMARY KEY, bits BLOB);

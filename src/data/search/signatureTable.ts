@@ -2,30 +2,49 @@ import { BLOCK_ROWS, BUCKET_BYTES, BUCKETS, SEGMENT_BLOCKS, SEGMENT_ROWS } from 
 
 import type { Reader, Statement } from '../sqlite/connection';
 
-// A signature is stored in stripes of buckets. One stripe of every segment lies together, so a probe reads few pages.
+/*
+ * A signature is cut into stripes of buckets, one row each. Eight segments share a shelf, on which the same stripe of
+ * each lies together: a probe reads one page of every shelf, and signing a segment rewrites one shelf.
+ */
 const STRIPE_BUCKETS = 32;
 const STRIPE_BYTES = STRIPE_BUCKETS * BUCKET_BYTES;
 const STRIPES = BUCKETS / STRIPE_BUCKETS;
-const SEGMENT_BITS = 20;
+const SHELF = 8;
 
-const ALL_STRIPES = `WITH RECURSIVE stripes(n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM stripes WHERE n + 1 < ${STRIPES})`;
-/** The first stripe's ids are the numbers of the segments. */
-const ALL_SEGMENTS = `SELECT id FROM text_signatures WHERE id < 1 << ${SEGMENT_BITS}`;
+function rowId(segment: string, stripe: string): string {
+  return `(${segment} / ${SHELF} * ${STRIPES} + ${stripe}) * ${SHELF} + ${segment} % ${SHELF}`;
+}
+
+/** The rows of one stripe on the shelf that begins with segment `first`. */
+function onShelf(stripe: string): string {
+  return `text_signatures.id BETWEEN ${rowId('first', stripe)} AND ${rowId('first', stripe)} + ${SHELF - 1}`;
+}
+
+const NEXT_ROW = `coalesce((SELECT value FROM counters WHERE name = 'nextTextRow'), 0)`;
+const WITH_LAYOUT = `WITH RECURSIVE
+  stripes(stripe) AS (SELECT 0 UNION ALL SELECT stripe + 1 FROM stripes WHERE stripe + 1 < ${STRIPES}),
+  shelves(first) AS MATERIALIZED (
+    SELECT 0 UNION ALL SELECT first + ${SHELF} FROM shelves WHERE (first + ${SHELF}) * ${SEGMENT_ROWS} < ${NEXT_ROW}),
+  segments(segment) AS (SELECT first + id % ${SHELF} FROM shelves CROSS JOIN text_signatures ON ${onShelf('0')})`;
 
 export function storeSignature(segment: number, signature: Uint8Array): Statement {
   return [
-    `${ALL_STRIPES} INSERT INTO text_signatures
-     SELECT (n << ${SEGMENT_BITS}) + ?, substr(?, n * ${STRIPE_BYTES} + 1, ${STRIPE_BYTES}) FROM stripes`,
-    [segment, signature],
+    `${WITH_LAYOUT} INSERT INTO text_signatures
+     SELECT ${rowId('segment', 'stripe')}, substr(?, stripe * ${STRIPE_BYTES} + 1, ${STRIPE_BYTES})
+     FROM (SELECT CAST(? AS INTEGER) AS segment), stripes`,
+    [signature, segment],
   ];
 }
 
 export const DROP_EMPTY_SEGMENTS: Statement = [
-  `${ALL_STRIPES} DELETE FROM text_signatures WHERE id IN (
-     SELECT (n << ${SEGMENT_BITS}) + segment.id FROM (${ALL_SEGMENTS}) AS segment CROSS JOIN stripes
-     WHERE NOT EXISTS (SELECT 1 FROM text_rows
-       WHERE text_rows.id BETWEEN segment.id * ${SEGMENT_ROWS} AND (segment.id + 1) * ${SEGMENT_ROWS} - 1))`,
+  `${WITH_LAYOUT} DELETE FROM text_signatures WHERE id IN (
+     SELECT ${rowId('segment', 'stripe')} FROM segments CROSS JOIN stripes WHERE NOT EXISTS (
+       SELECT 1 FROM text_rows WHERE id >= segment * ${SEGMENT_ROWS} AND id < (segment + 1) * ${SEGMENT_ROWS}))`,
 ];
+
+const PROBE = `${WITH_LAYOUT} SELECT ${NEXT_ROW}, (SELECT json_group_array(segment) FROM segments), (
+  SELECT CAST(group_concat(substr(bits, value % ${STRIPE_BUCKETS} * ${BUCKET_BYTES} + 1, ${BUCKET_BYTES}), '') AS BLOB)
+  FROM json_each(?) CROSS JOIN shelves CROSS JOIN text_signatures ON ${onShelf(`value / ${STRIPE_BUCKETS}`)})`;
 
 /** One bit for each block of each signed segment. */
 export type BlockMask = Int32Array;
@@ -41,19 +60,12 @@ const WORDS_PER_SEGMENT = BUCKET_BYTES / 4;
 
 /** Reads these buckets of every segment in one statement. */
 export async function probe(sql: Reader, buckets: number[]): Promise<Probed> {
-  const [[nextRow, segmentList, bytes]] = await sql.all<[number | null, string, Uint8Array | null]>(
-    `SELECT (SELECT value FROM counters WHERE name = 'nextTextRow'),
-       (SELECT json_group_array(id) FROM (${ALL_SEGMENTS})),
-       (SELECT CAST(group_concat(substr(bits, value % ${STRIPE_BUCKETS} * ${BUCKET_BYTES} + 1, ${BUCKET_BYTES}), '') AS BLOB)
-        FROM json_each(?) CROSS JOIN text_signatures AS stripe
-        ON stripe.id >= (value / ${STRIPE_BUCKETS}) << ${SEGMENT_BITS}
-        AND stripe.id < (value / ${STRIPE_BUCKETS} + 1) << ${SEGMENT_BITS})`,
-    [JSON.stringify(buckets)],
-  );
+  const [[rows, segmentList, bytes]] = await sql.all<[number, string, Uint8Array | null]>(PROBE, [
+    JSON.stringify(buckets),
+  ]);
   const segments = JSON.parse(segmentList) as number[];
   const size = segments.length * WORDS_PER_SEGMENT;
   const columns = new Int32Array(new Uint8Array(bytes ?? []).buffer);
-  const rows = nextRow ?? 0;
 
   return {
     having(wanted) {

@@ -11,7 +11,7 @@ import { DOCUMENTS_PER_STEP, type Change } from '../sqlite/pendingWrites';
 import type { Transaction } from '../transaction';
 import { storeSignature } from './signatureTable';
 
-type TextRow = [id: number, nodeId: string, linkHash: number | null, name: string, other: string];
+type TextRow = [id: number, name: string, other: string, ...rest: (string | number | null)[]];
 
 /** Long text is signed in pieces. They overlap by two characters, so that no run of three is missed. */
 const PIECE_LENGTH = 10_000;
@@ -27,15 +27,18 @@ function sameText(a: NodeDocument, b: NodeDocument): boolean {
   );
 }
 
-async function signSegment(tx: Transaction, segment: number, newRows: TextRow[]): Promise<void> {
-  const first = segment * SEGMENT_ROWS;
-  const [earlier] = await tx.sql.column<string>(
-    'SELECT json_group_array(json_array(id, nodeId, linkHash, name, other)) FROM text_rows WHERE id >= ?',
-    [first],
+async function readUnsignedRows(tx: Transaction, firstRow: number): Promise<TextRow[]> {
+  const [json] = await tx.sql.column<string>(
+    'SELECT json_group_array(json_array(id, name, other)) FROM text_rows WHERE id >= ?',
+    [firstRow],
   );
+  return JSON.parse(json) as TextRow[];
+}
+
+async function signSegment(tx: Transaction, segment: number, rows: TextRow[]): Promise<void> {
+  const first = segment * SEGMENT_ROWS;
   const signature = emptySignature();
-  for (const [id, , , name, other] of [...(JSON.parse(earlier) as TextRow[]), ...newRows]) {
-    if (id < first || id >= first + SEGMENT_ROWS) continue;
+  for (const [id, name, other] of rows.filter((row) => row[0] >= first && row[0] < first + SEGMENT_ROWS)) {
     const block = Math.floor((id - first) / BLOCK_ROWS);
     sign(signature, block, NAME_AREA, name);
     for (let start = 0; start < other.length; start += PIECE_LENGTH) {
@@ -46,11 +49,23 @@ async function signSegment(tx: Transaction, segment: number, newRows: TextRow[])
   tx.run(storeSignature(segment, signature));
 }
 
+/** A row names its node's group, so that a search can pass over hidden rows without reading their nodes. */
+function followMoves(tx: Transaction, changes: Change<NodeDocument>[]): void {
+  const moved = changes.filter(({ before, after }) => before && after && before.parentId !== after.parentId);
+  for (const some of chunks(moved, DOCUMENTS_PER_STEP)) {
+    tx.run([
+      'UPDATE text_rows SET parentId = move.value ->> 1 FROM json_each(?) AS move WHERE text_rows.id = move.value ->> 0',
+      [JSON.stringify(some.map(({ before, after }) => [before?.textRow, after?.parentId]))],
+    ]);
+  }
+}
+
 /**
  * New and changed text always gets the next row, so a full segment is signed once and never again. The bits of a row
  * that has gone only cause a look at its block.
  */
 export async function updateTextIndex(tx: Transaction, changes: Change<NodeDocument>[]): Promise<void> {
+  followMoves(tx, changes);
   const rewritten = changes.filter(({ before, after }) => !(before && after && sameText(before, after)));
   const stale = rewritten.flatMap(({ before }) => before?.textRow ?? []);
   if (stale.length > 0) tx.run([`DELETE FROM text_rows WHERE id ${IN_LIST}`, [JSON.stringify(stale)]]);
@@ -63,24 +78,23 @@ export async function updateTextIndex(tx: Transaction, changes: Change<NodeDocum
     for (const node of some) {
       const textRow = nextTextRow + rows.length;
       tx.nodes.put({ ...node, textRow });
-      rows.push([
-        textRow,
-        node.id,
-        node.link ? hashLink(node.link) : null,
-        foldPhrase(node.name),
-        foldOtherFields(node),
-      ]);
+      const linkHash = node.link ? hashLink(node.link) : null;
+      rows.push([textRow, foldPhrase(node.name), foldOtherFields(node), node.parentId, node.id, linkHash]);
     }
     tx.run([
-      'INSERT INTO text_rows SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)',
+      `INSERT INTO text_rows
+       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5 FROM json_each(?)`,
       [JSON.stringify(rows.slice(-some.length))],
     ]);
     await tx.pace();
   }
 
   const end = nextTextRow + rows.length;
-  for (let segment = Math.floor(nextTextRow / SEGMENT_ROWS); (segment + 1) * SEGMENT_ROWS <= end; segment++) {
-    await signSegment(tx, segment, rows);
+  const firstUnsigned = Math.floor(nextTextRow / SEGMENT_ROWS);
+  const firstUnfilled = Math.floor(end / SEGMENT_ROWS);
+  if (firstUnsigned < firstUnfilled) {
+    const unsigned = (await readUnsignedRows(tx, firstUnsigned * SEGMENT_ROWS)).concat(rows);
+    for (let segment = firstUnsigned; segment < firstUnfilled; segment++) await signSegment(tx, segment, unsigned);
   }
   tx.run(setCounters({ nextTextRow: end }));
 }

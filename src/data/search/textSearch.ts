@@ -5,8 +5,10 @@ import { matchedField, type TextField } from '@/core/text/fields';
 import { queryWords } from '@/core/text/fold';
 
 import type { Store } from '../store';
-import { liveAmong, locate } from '../tree/locate';
-import { rankedIds } from './rankedIds';
+import { locate } from '../tree/locate';
+import { rankedIds, type TextFilter } from './rankedIds';
+
+export type { TextFilter };
 
 export interface TextHit {
   node: TreeNode;
@@ -20,16 +22,10 @@ export interface TextCursor {
   next(count: number): Promise<{ hits: TextHit[]; done: boolean }>;
 }
 
-export interface TextFilter {
-  withinGroupId?: string;
-  /** Only items with this very tag. The query may then be empty. */
-  tag?: string;
-}
-
 /** Finds groups and items that hold every word of the query. Nothing is read until the cursor is asked. */
-export function searchText(store: Store, query: string, { withinGroupId, tag }: TextFilter = {}): TextCursor {
+export function searchText(store: Store, query: string, filter: TextFilter = {}): TextCursor {
   const words = queryWords(query);
-  const batches = rankedIds(store.sql, query, tag);
+  const batches = rankedIds(store.sql, query, filter);
   const seen = new Set<string>();
   const inTurn = createSerial();
   let waiting: string[] = [];
@@ -43,7 +39,7 @@ export function searchText(store: Store, query: string, { withinGroupId, tag }: 
     }
     const unseen = batch.value.filter((id) => !seen.has(id));
     for (const id of unseen) seen.add(id);
-    waiting = waiting.concat(await liveAmong(store.sql, unseen, withinGroupId));
+    waiting = waiting.concat(unseen);
     await pace();
   }
 

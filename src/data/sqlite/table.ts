@@ -37,11 +37,13 @@ export class Table {
     const columns = this.fields.map((field) => `"${field}" ${SQL_TYPES[String(this.schema.properties[field].type)]}`);
     const table = `CREATE ${kind} IF NOT EXISTS "${this.name}"
       (${columns.join(', ')}, _deleted INTEGER, data TEXT NOT NULL, PRIMARY KEY ("${this.primaryKey}"))`;
-    const indexes = this.indexes.map(
-      (fields) => `CREATE INDEX IF NOT EXISTS "${[this.name, ...fields].join('_')}"
-        ON "${this.name}" (${quoted([...fields, this.primaryKey])}, _deleted)
-        ${this.isRequired(fields[0]) ? '' : `WHERE "${fields[0]}" IS NOT NULL`}`,
-    );
+    const indexes = this.indexes.map((fields) => {
+      // Queries sort by the key last and skip tombstones. An index that holds both answers them without the table.
+      const covering = `(${quoted([...fields, this.primaryKey])}, _deleted)`;
+      const sparse = `(${quoted(fields)}) WHERE "${fields[0]}" IS NOT NULL`;
+      return `CREATE INDEX IF NOT EXISTS "${[this.name, ...fields].join('_')}"
+        ON "${this.name}" ${this.isRequired(fields[0]) ? covering : sparse}`;
+    });
     return [table, ...indexes].join(';\n');
   }
 
