@@ -27,8 +27,10 @@ export async function readBookmarks(file: TextFile, options: TaskOptions): Promi
 /** Counting takes a fraction of the time that parsing does. */
 async function refuseTooManyLinks(file: TextFile, signal: AbortSignal | undefined): Promise<void> {
   let links = 0;
+  let text = '';
   for await (const piece of file.pieces({ signal })) {
-    links += piece.match(/<a\s/gi)?.length ?? 0;
+    text = text.slice(-2) + piece;
+    links += text.match(/<a\s/gi)?.length ?? 0;
     if (links > MAX_ROWS) throw tooManyRows(file.name, MAX_ROWS);
   }
 }

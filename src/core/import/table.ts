@@ -5,7 +5,9 @@ import { MAX_ROWS } from './model';
 import { nothingFound, rowTooLong, tooManyRows, unclosedQuote } from './problems';
 import type { TextFile } from './textFile';
 
-const SEPARATORS = [',', ';', '\t', '|'];
+/** No file holds this one, so it reads a plain list, whose lines may have commas in them. */
+const NO_SEPARATOR = '\u001f';
+const SEPARATORS = [NO_SEPARATOR, ',', ';', '\t', '|'];
 /** How far down the header may be, below a title and notes. */
 const OPENING_ROWS = 30;
 const MAX_ROW_LENGTH = 1024 * 1024;
@@ -74,7 +76,7 @@ function findSeparator(opening: string): string {
     const { start, known } = findHeader(rows);
     const width = rows[start]?.length ?? 0;
     const alike = rows.slice(start).filter((cells) => cells.length === width).length;
-    return known * 2 + (width > 1 ? alike / rows.length : 0.25);
+    return known * 2 + (width > 1 ? alike / rows.length : 0.5);
   });
   return SEPARATORS[scores.indexOf(Math.max(...scores))];
 }
