@@ -36,36 +36,31 @@ export function PhotoTile({ photo, index, count, layout, order, onPress, onMove 
   // A mouse that lets go after a drag also clicks.
   const dragged = useSharedValue(false);
 
-  const dragging = {
-    onActivate: () => {
-      'worklet';
-      dragged.set(true);
-      held.set(cornerOf(layout, index));
-      scheduleOnRN(feelLift);
-    },
-    onUpdate: ({ translationX, translationY }: { translationX: number; translationY: number }) => {
-      'worklet';
-      const home = cornerOf(layout, index);
-      const corner = { x: home.x + translationX, y: home.y + translationY };
-      held.set(corner);
-      const [from, to] = [order.get().indexOf(id), placeAt(layout, corner.x, corner.y, count)];
-      if (from === to) return;
-      order.set(moved(order.get(), from, to));
-      scheduleOnRN(feelTick);
-    },
-    onDeactivate: () => {
-      'worklet';
-      held.set(null);
-      scheduleOnRN(onMove, index, order.get().indexOf(id));
-    },
+  const onActivate = (): void => {
+    'worklet';
+    dragged.set(true);
+    held.set(cornerOf(layout, index));
+    scheduleOnRN(feelLift);
+  };
+  const onUpdate = ({ translationX, translationY }: { translationX: number; translationY: number }): void => {
+    'worklet';
+    const home = cornerOf(layout, index);
+    const corner = { x: home.x + translationX, y: home.y + translationY };
+    held.set(corner);
+    const [from, to] = [order.get().indexOf(id), placeAt(layout, corner.x, corner.y, count)];
+    if (from === to) return;
+    order.set(moved(order.get(), from, to));
+    scheduleOnRN(feelTick);
+  };
+  const onDeactivate = (): void => {
+    'worklet';
+    held.set(null);
+    scheduleOnRN(onMove, index, order.get().indexOf(id));
   };
   // On a phone a vertical swipe scrolls the form, so a drag starts sideways or after a hold.
-  const pull = usePanGesture({
-    ...dragging,
-    activeOffsetX: SLOP,
-    ...(Platform.OS === 'web' && { activeOffsetY: SLOP }),
-  });
-  const hold = usePanGesture({ ...dragging, activateAfterLongPress: HOLD_MS });
+  const activeOffsetY = Platform.OS === 'web' ? SLOP : undefined;
+  const pull = usePanGesture({ onActivate, onUpdate, onDeactivate, activeOffsetX: SLOP, activeOffsetY });
+  const hold = usePanGesture({ onActivate, onUpdate, onDeactivate, activateAfterLongPress: HOLD_MS });
   const gesture = useCompetingGestures(pull, hold);
 
   const place = useAnimatedStyle(() => {
