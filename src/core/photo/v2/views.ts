@@ -1,0 +1,65 @@
+import { floatsOf, type Graphs } from './graphs';
+import { resizeAndTurn, sizeOf, sizeWithArea, toBytes, whole, type Box, type Picture, type Size } from './picture';
+import { PATCH_EDGE, WORKING_AREA } from './sizes';
+
+/** One pass of the encoder over a part of a photo. */
+export interface View {
+  /** Quarter turns anticlockwise. */
+  turn: number;
+  /** In patches. */
+  grid: Size;
+  /** The class token, then each patch's, row by row. */
+  tokens: Float32Array;
+  /** How much each patch looks like the subject. They add up to 1. */
+  salience: Float32Array;
+  /** Each patch's mean colour, in three planes. */
+  colours: Uint8Array;
+}
+
+export interface ViewPlan {
+  part: (size: Size) => Box;
+  patches: number;
+  turns: number[];
+}
+
+const MIDDLE_EDGE = 0.7 * Math.sqrt(WORKING_AREA);
+
+function middle({ width, height }: Size): Box {
+  const [left, top] = [width, height].map((side) => Math.max(0, Math.round((side - MIDDLE_EDGE) / 2)));
+  return { left, top, width: width - 2 * left, height: height - 2 * top };
+}
+
+export const SAVED_VIEWS: ViewPlan[] = [{ part: whole, patches: 256, turns: [0] }];
+
+/** People aim at the thing that they search for, so the middle gets most of the work, and every way up. */
+export const QUERY_VIEWS: ViewPlan[] = [
+  { part: middle, patches: 144, turns: [0, 1, 2, 3] },
+  { part: whole, patches: 100, turns: [0] },
+];
+
+const CENTRE_SPREAD = 0.25;
+
+function salienceOf(attention: Float32Array, { width, height }: Size): Float32Array {
+  const weights = attention.map((share, at) => {
+    const offCentre = (((at % width) + 0.5) / width - 0.5) ** 2 + ((Math.floor(at / width) + 0.5) / height - 0.5) ** 2;
+    return Math.sqrt(share) * Math.exp(-offCentre / (2 * CENTRE_SPREAD ** 2));
+  });
+  const total = weights.reduce((sum, weight) => sum + weight);
+  return weights.map((weight) => weight / total);
+}
+
+export async function* encodeViews(graphs: Graphs, picture: Picture, plans: ViewPlan[]): AsyncGenerator<View> {
+  for (const { part, patches, turns } of plans) {
+    const box = part(sizeOf(picture));
+    const upright = sizeWithArea(box, patches);
+    const inPixels = { width: upright.width * PATCH_EDGE, height: upright.height * PATCH_EDGE };
+    const images = await resizeAndTurn(graphs, picture, box, inPixels);
+    const colours = await resizeAndTurn(graphs, images[0], whole(inPixels), upright);
+    for (const turn of turns) {
+      const { tokens, attention } = await graphs.encoder.run({ image: images[turn] });
+      const grid = sizeOf(colours[turn]);
+      const salience = salienceOf(floatsOf(attention), grid);
+      yield { turn, grid, tokens: floatsOf(tokens), salience, colours: toBytes(colours[turn].data) };
+    }
+  }
+}
