@@ -25,6 +25,7 @@ interface Props {
 
 const HOLD_MS = 350;
 const SLOP: [number, number] = [-8, 8];
+const NEVER: [number, number] = [-10_000, 10_000];
 const GLIDE = { duration: 160 };
 const KEY_STEPS: Record<string, number | undefined> = { ArrowLeft: -1, ArrowRight: 1 };
 
@@ -58,7 +59,7 @@ export function PhotoTile({ photo, index, count, layout, order, onPress, onMove 
     scheduleOnRN(onMove, index, order.get().indexOf(id));
   };
   // On a phone a vertical swipe scrolls the form, so a drag starts sideways or after a hold.
-  const activeOffsetY = Platform.OS === 'web' ? SLOP : undefined;
+  const activeOffsetY = Platform.OS === 'web' ? SLOP : NEVER;
   const pull = usePanGesture({ onActivate, onUpdate, onDeactivate, activeOffsetX: SLOP, activeOffsetY });
   const hold = usePanGesture({ onActivate, onUpdate, onDeactivate, activateAfterLongPress: HOLD_MS });
   const gesture = useCompetingGestures(pull, hold);

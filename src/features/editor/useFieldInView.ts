@@ -44,7 +44,8 @@ export function useFieldInView(): FieldInView {
     },
     onFieldFocus(event) {
       field.current = event.target as ViewInstance;
-      reveal();
+      // A field that takes the focus as it appears cannot be measured yet.
+      requestAnimationFrame(reveal);
     },
     onFieldBlur: () => void (field.current = null),
   };

@@ -1,6 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
+import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 import type { Region } from '@/core/ports/imaging';
 import type { StoredPhoto } from '@/core/records';
 import { fitPhoto } from '@/ui/fitPhoto';
@@ -15,6 +14,8 @@ interface Props {
 }
 
 const CORNER_REACH = 24;
+/** Less is a tap, which leaves the box alone. */
+const SLOP = 4;
 
 export function RegionCanvas({ photo, region, onChange }: Props): ReactElement {
   const [stage, setStage] = useState({ width: 1, height: 1 });
@@ -22,42 +23,45 @@ export function RegionCanvas({ photo, region, onChange }: Props): ReactElement {
     width: Math.max(1, stage.width - 2 * space.lg),
     height: Math.max(1, stage.height - 2 * space.md),
   });
-  const start = useRef<{ box?: Region; from: Point }>(undefined);
+  const start = useRef<{ box?: Region; from: Point; page: Point }>(undefined);
 
   // The whole stage takes the drag, so that a box can start at the photo's very edge.
-  const onPhoto = ({ x, y }: Point): Point => ({
-    x: (x - (stage.width - width) / 2) / width,
-    y: (y - (stage.height - height) / 2) / height,
-  });
-  const begin = (point: Point): void => void (start.current = { box: region, from: onPhoto(point) });
-  const update = (point: Point): void => {
-    const reach = { x: CORNER_REACH / width, y: CORNER_REACH / height };
-    if (start.current) onChange(dragged(start.current.box, start.current.from, onPhoto(point), reach));
+  const begin = ({ nativeEvent: { locationX, locationY, pageX, pageY } }: GestureResponderEvent): void => {
+    const from = {
+      x: (locationX - (stage.width - width) / 2) / width,
+      y: (locationY - (stage.height - height) / 2) / height,
+    };
+    start.current = { box: region, from, page: { x: pageX, y: pageY } };
   };
-  const pan = usePanGesture({
-    disableReanimated: true,
-    minDistance: 4,
-    maxPointers: 1,
-    onBegin: begin,
-    onUpdate: update,
-  });
+  const move = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void => {
+    if (!start.current) return;
+    const { box, from, page } = start.current;
+    const [dx, dy] = [pageX - page.x, pageY - page.y];
+    if (Math.hypot(dx, dy) < SLOP) return;
+    const reach = { x: CORNER_REACH / width, y: CORNER_REACH / height };
+    onChange(dragged(box, from, { x: from.x + dx / width, y: from.y + dy / height }, reach));
+  };
 
-  // On Android a modal is a window of its own, which the app's gesture root does not cover.
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <GestureDetector gesture={pan}>
-        <View collapsable={false} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)} style={styles.stage}>
-          <View testID="region-photo" style={styles.photo}>
-            <BoxedPhoto handles file={photo.file} width={width} height={height} region={region} />
-          </View>
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+    <View
+      onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={begin}
+      onResponderMove={move}
+      style={[styles.stage, BROWSER_DRAG]}
+    >
+      <View testID="region-photo" style={styles.photo}>
+        <BoxedPhoto handles file={photo.file} width={width} height={height} region={region} />
+      </View>
+    </View>
   );
 }
 
+/** Stops a browser from scrolling or selecting instead. Phones ignore it. */
+const BROWSER_DRAG = { touchAction: 'none', userSelect: 'none' } as ViewStyle;
+
 const styles = StyleSheet.create({
-  root: { flex: 1 },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  photo: { position: 'absolute' },
+  photo: { position: 'absolute', pointerEvents: 'none' },
 });
