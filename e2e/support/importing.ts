@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import type { App } from './App';
 
@@ -30,4 +31,14 @@ export async function importLinks(app: App, groupName: string, count: number) {
   const rows = Array.from({ length: count }, (_, at) => `Link ${at + 1},https://example.com/${at + 1},${groupName}`);
   await importFile(app, textFile('links.csv', ['name,link,group', ...rows].join('\n')));
   await app.open(groupName);
+}
+
+/** The file that an action downloads, ready to be picked again. */
+export async function download(app: App, action: () => Promise<void>) {
+  const [file] = await Promise.all([app.page.waitForEvent('download'), action()]);
+  return {
+    name: file.suggestedFilename(),
+    mimeType: 'application/octet-stream',
+    buffer: readFileSync(await file.path()),
+  };
 }

@@ -50,8 +50,13 @@ export function headerKey(header: string): string {
   return foldPhrase(headerLabel(header.slice(0, 100))).replace(/[\s_\-.:*]/g, '');
 }
 
+/** What a detail is called in the description. */
 export function headerLabel(header: string): string {
-  return header.trim().replace(/^HB\.(field\.)?/i, '');
+  return header
+    .trim()
+    .toLowerCase()
+    .replace(/^hb\.(field\.)?/, '')
+    .replaceAll('_', ' ');
 }
 
 const keysOf = (headers: string): string[] => headers.split('|').map(headerKey);
@@ -62,6 +67,11 @@ const KNOWN = new Map(
 
 export function isKnownHeader(cell: string): boolean {
   return KNOWN.has(headerKey(cell));
+}
+
+/** Columns of one meaning are joined in this order, so that a note precedes an excerpt however they were arranged. */
+export function headerRank(header: string): number {
+  return KNOWN.get(headerKey(header))?.rank ?? KNOWN.size;
 }
 
 export function looksLikeLink(cell: string): boolean {
@@ -97,12 +107,11 @@ export function guessMeanings(header: string[], sample: string[][]): Meaning[] {
   return meanings;
 }
 
-const TAKEOUT_LISTS = ['title|note|url|tags|comment', 'タイトル|メモ|url|タグ|コメント'].map(keysOf);
+const TAKEOUT_LISTS = ['title|note|url|comment', 'タイトル|メモ|url|コメント'].map(keysOf);
 
-/** Google Takeout writes one file for each list, named after it. Older files lack the tags. */
+/** Google Takeout writes one file for each list, named after it. */
 export function isTakeoutList(header: string[]): boolean {
-  const keys = header.map(headerKey).filter(Boolean);
-  return TAKEOUT_LISTS.some(
-    (list) => keys.every((key) => list.includes(key)) && [0, 1, 2, 4].every((at) => keys.includes(list[at])),
-  );
+  const keys = header.map(headerKey);
+  const hasGroups = keys.some((key) => KNOWN.get(key)?.meaning === 'group');
+  return !hasGroups && TAKEOUT_LISTS.some((list) => list.every((key) => keys.includes(key)));
 }

@@ -19,13 +19,19 @@ export interface ImportPreview extends ImportPlan {
 const HTML_START = /^\s*<(!|\?xml|(html|head|meta|title|h1|h3|dl|dt|a)[\s>])/i;
 const JSON_START = /^\s*(\{\s*["}]|\[\s*[{[\]])/;
 
-/** The format is told by the contents, since a file's name often lies. */
+/** The contents tell the format, and the name only where they do not. Null for a spreadsheet. */
+function readerFor(name: string, opening: string): typeof readBookmarks | null {
+  if (HTML_START.test(opening)) return readBookmarks;
+  if (JSON_START.test(opening) || /\.(geo)?json$/i.test(name)) return readPlaces;
+  return /\.html?$/i.test(name) && /<a\s/i.test(opening) ? readBookmarks : null;
+}
+
 export async function previewImport(source: ByteSource, options: TaskOptions = {}): Promise<ImportPreview> {
   if (source.size > MAX_FILE_MB * 1e6) throw tooLarge(source.name, MAX_FILE_MB);
   const file = await openTextFile(source, options.signal);
   const opening = (await file.pieces({}).next()).value ?? '';
 
-  const read = HTML_START.test(opening) ? readBookmarks : JSON_START.test(opening) ? readPlaces : null;
+  const read = readerFor(file.name, opening);
   let preview: ImportPreview;
   if (read) {
     preview = toPreview(await read(file, options), file, null);

@@ -1,7 +1,7 @@
 import { removeGuard } from '../export/csvCells';
 import { splitEscaped } from '../export/escapedList';
 import { createPacer, type TaskOptions } from '../task';
-import { headerLabel, isTakeoutList, type Meaning } from './columns';
+import { headerLabel, headerRank, isTakeoutList, type Meaning } from './columns';
 import { type DateOrder, orderShownBy, parseDate } from './dates';
 import { shorten } from './fitText';
 import { bodyOf, headerOf, isOwnExport, type Mapping } from './mapping';
@@ -50,6 +50,8 @@ class RowReader {
   readonly builder: PlanBuilder;
   private readonly header: string[];
   private readonly labels: string[];
+  /** The columns in the order in which they are read. */
+  private readonly order: number[];
   private readonly dialect: Dialect;
   private readonly top: Folder;
 
@@ -60,6 +62,10 @@ class RowReader {
     this.builder = new PlanBuilder(table.fileName);
     this.header = headerOf(table, mapping.hasHeader);
     this.labels = this.header.map(headerLabel);
+    const ranks = mapping.meanings.map((meaning, at) =>
+      meaning === 'description' ? headerRank(this.header[at] ?? '') : -1,
+    );
+    this.order = ranks.map((_, at) => at).sort((a, b) => ranks[a] - ranks[b] || a - b);
     this.dialect = isOwnExport(this.header) ? OWN : FOREIGN;
     this.top = this.builder.folderAt(isTakeoutList(this.header) ? [fileStem(table.fileName)] : []);
     const title = describe(table.rows.slice(0, table.start).flatMap(({ cells }) => cells));
@@ -96,9 +102,10 @@ class RowReader {
   private sort(cells: string[]): { values: Partial<Record<Meaning, string[]>>; createdAt?: string } {
     const values: Partial<Record<Meaning, string[]>> = {};
     let createdAt: string | undefined;
-    for (let at = 0; at < cells.length; at += 1) {
+    for (let step = 0; step < Math.max(cells.length, this.order.length); step += 1) {
+      const at = this.order[step] ?? step;
       let meaning = this.mapping.meanings[at] ?? 'detail';
-      if (meaning === 'ignore' || !cells[at].trim()) continue;
+      if (meaning === 'ignore' || !cells[at]?.trim()) continue;
       if (meaning === 'date' || meaning === 'dayFirst' || meaning === 'monthFirst') {
         const date = this.date(cells[at], meaning === 'date' ? undefined : meaning);
         createdAt ??= date ?? undefined;

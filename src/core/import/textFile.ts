@@ -25,8 +25,10 @@ async function findEncoding(source: ByteSource, signal: AbortSignal | undefined)
   const head = await source.read(0, 512);
   if (head[0] === 0xff && head[1] === 0xfe) return 'utf-16le';
   if (head[0] === 0xfe && head[1] === 0xff) return 'utf-16be';
-  if (head[0] === 0x50 && head[1] === 0x4b && head[2] === 0x03) throw archive(source.name);
-  if (head.includes(0)) throw notText(source.name);
+  const signature = String.fromCharCode(...head.subarray(0, 4));
+  if (signature === 'PK\x03\x04') throw archive(source.name);
+  // A stray zero byte happens in text; several do not.
+  if (signature === '%PDF' || head.indexOf(0) !== head.lastIndexOf(0)) throw notText(source.name);
 
   const readsAs = async (encoding: Encoding, sign: RegExp): Promise<boolean> => {
     let seen = false;
