@@ -1,0 +1,184 @@
+import type { Locator } from '@playwright/test';
+import type { App } from './support/App';
+import { drawPicture } from './support/pictures';
+import { expect, test } from './support/test';
+
+const NOT_AN_IMAGE = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Just some words.') };
+const pictures = (count: number) => Promise.all(Array.from({ length: count }, (_, seed) => drawPicture(seed)));
+const tiles = (app: App) => app.page.getByTestId('draft-photo');
+const sources = (app: App) =>
+  tiles(app)
+    .locator('img')
+    .evaluateAll((all) => all.map((img) => img.getAttribute('src')));
+
+async function newItem(app: App) {
+  await app.press('Add');
+  await app.choose('New item');
+  await expect(app.title).toHaveText('New item');
+}
+
+async function middle(locator: Locator) {
+  await locator.hover({ trial: true });
+  const box = (await locator.boundingBox())!;
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+test('checks the text by visible characters, and a double tap on Save makes one item', async ({ app }) => {
+  await newItem(app);
+  await app.press('Save');
+  await expect(app.text('Enter a name.')).toBeVisible();
+  await expect(app.field('Name')).toBeFocused();
+
+  const family = '👨‍👩‍👧';
+  await app.field('Name').fill(family.repeat(81));
+  await app.field('Description').fill('x'.repeat(501));
+  await expect(app.text('81 / 80')).toBeVisible();
+  await expect(app.text('A description can have at most 500 characters.')).toBeVisible();
+  await app.expectAccessible();
+
+  await app.field('Name').fill(family.repeat(80));
+  await app.field('Description').fill('');
+  await app.button('Save').evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+  await app.expectRows([family.repeat(80)]);
+});
+
+test('asks before leaving only when something was edited', async ({ app, page }) => {
+  await newItem(app);
+  await app.press('Cancel');
+  await expect(app.title).toHaveText('Favorites');
+
+  await newItem(app);
+  await app.field('Name').fill('Teapot');
+  await page.goBack();
+  await app.choose('Keep editing');
+  await expect(app.field('Name')).toHaveValue('Teapot');
+  await app.press('Cancel');
+  await app.choose('Discard');
+  await expect(app.title).toHaveText('Favorites');
+  await app.restart();
+  await expect(app.text('Nothing here yet')).toBeVisible();
+  await expect(app.text('unsaved draft')).toBeHidden();
+});
+
+test('names a bad file, stops at ten photos, and keeps the draft through a reload and a new start', async ({
+  app,
+  page,
+}) => {
+  await newItem(app);
+  await app.field('Name').fill('Teapot');
+  await app.press('Add photo');
+  await app.pickPhotos([NOT_AN_IMAGE, ...(await pictures(11))]);
+  await expect(tiles(app)).toHaveCount(9);
+  await expect(page.getByRole('alert')).toContainText('“notes.jpg” is not an image.');
+  await expect(page.getByRole('alert')).toContainText('the last 2 were not added');
+  // Add photo opens its sheet only once the draft is stored.
+  await app.press('Add photo');
+  await app.choose('Cancel');
+
+  await app.restart();
+  await expect(app.field('Name')).toHaveValue('Teapot');
+  await expect(tiles(app)).toHaveCount(9);
+
+  await page.goto('/');
+  await expect(app.text('You have an unsaved draft of “Teapot”.')).toBeVisible();
+  await app.press('Continue');
+  await expect(tiles(app)).toHaveCount(9);
+  await app.press('Save');
+  await app.expectRows(['Teapot']);
+  await expect(app.text('unsaved draft')).toBeHidden();
+});
+
+test('reorders photos by mouse, touch, keyboard and menu', async ({ app, page }) => {
+  await newItem(app);
+  await app.press('Add photo');
+  await app.pickPhotos(await pictures(5));
+  await expect(tiles(app).locator('img')).toHaveCount(5);
+  const [a, b, c, d, e] = await sources(app);
+  const places = [];
+  for (const tile of await tiles(app).all()) places.push(await middle(tile));
+
+  await page.mouse.move(places[0].x, places[0].y);
+  await page.mouse.down();
+  await page.mouse.move(places[2].x, places[2].y, { steps: 12 });
+  await page.mouse.up();
+  await expect.poll(() => sources(app)).toEqual([b, c, a, d, e]);
+  await expect(app.dialog).toBeHidden();
+
+  const touch = await page.context().newCDPSession(page);
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [places[4]] });
+  for (let step = 1; step <= 8; step++) {
+    const y = places[4].y + ((places[0].y - places[4].y) * step) / 8;
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: places[0].x, y }] });
+  }
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect.poll(() => sources(app)).toEqual([e, b, c, a, d]);
+
+  await app.button('Photo 1 of 5').press('ArrowRight');
+  await page.keyboard.press('ArrowRight');
+  await expect.poll(() => sources(app)).toEqual([b, c, e, a, d]);
+  await page.keyboard.press('Enter');
+  await app.choose('Move to the front');
+  await expect.poll(() => sources(app)).toEqual([e, b, c, a, d]);
+  await app.press('Photo 2 of 5');
+  await app.choose('Remove photo');
+  await expect.poll(() => sources(app)).toEqual([e, c, a, d]);
+  await app.expectAccessible();
+});
+
+test('saves and adds another in a chosen group, and says where a link is already saved', async ({ app }) => {
+  await app.addGroup('Kitchen');
+  await newItem(app);
+  await app.field('Name').fill('Kettle');
+  await app.press('Add link');
+  await app.field('Link').fill('https://www.example.com/kettle');
+  await app.press('Add tags');
+  await app.field('Tags').fill('steel, wanted');
+  await app.press(/^Group/);
+  await app.choose(/^Kitchen/);
+  await app.choose('Choose');
+  await app.press('Save and add another');
+
+  await expect(app.field('Name')).toHaveValue('');
+  await expect(app.button(/^Group/)).toContainText('Kitchen');
+  await app.field('Name').fill('Kettle again');
+  await app.press('Add link');
+  await app.field('Link').fill('example.com/kettle/');
+  await expect(app.text('This link is already saved in Kitchen, as “Kettle”.')).toBeVisible();
+  await app.press('Add tags');
+  await app.field('Tags').fill('wa');
+  await app.press('Add the tag wanted');
+  await expect(app.field('Tags')).toHaveValue('wanted, ');
+  await app.press('Save');
+  await app.expectRows(['Kettle', 'Kettle again']);
+});
+
+test('points to an item that looks the same without moving the form, and can give it the photo', async ({ app }) => {
+  const picture = await drawPicture(3);
+  await app.addItem({ name: 'Poster', photos: [picture] });
+  await app.waitUntilIndexed();
+  await newItem(app);
+  await app.press('Add photo');
+  await app.pickPhotos([picture]);
+  await expect(app.text('More angles').or(app.text('You may already have this'))).toBeVisible();
+  const before = await app.field('Name').boundingBox();
+  await expect(app.text('You may already have this')).toBeVisible({ timeout: 60_000 });
+  expect(await app.field('Name').boundingBox()).toEqual(before);
+
+  await app.press(/^You may already have this/);
+  await app.choose('Add the photo to that item');
+  await expect(app.title).toHaveText('Poster');
+  await expect(app.button('Photo 2 of 2')).toBeVisible();
+  await app.press('Back');
+  await app.expectRows(['Poster']);
+});
+
+test('keeps the field being typed in above the keyboard', async ({ app, page }) => {
+  await newItem(app);
+  await app.press('Add tags');
+  await expect(app.field('Tags')).toBeFocused();
+  await page.setViewportSize({ width: 390, height: 300 });
+  await expect(app.field('Tags')).toBeInViewport({ ratio: 1 });
+});
