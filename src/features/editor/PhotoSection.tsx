@@ -88,8 +88,8 @@ export function PhotoSection({ session, state, onGiveTo }: Props): ReactElement 
         onMove={move}
         onPress={(index) => attempt(() => showOptions(index))}
       />
-      {count + incoming > 0 && <LookAlikeSlot draft={draft} onGiveTo={onGiveTo} />}
       {refusals.length > 0 && <Notice problem glyph={ImageOff} message={refusals.map(describeError).join('\n')} />}
+      {count + incoming > 0 && <LookAlikeSlot draft={draft} onGiveTo={onGiveTo} />}
     </View>
   );
 }

@@ -2,7 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import Link from 'lucide-react-native/icons/link';
 import Tag from 'lucide-react-native/icons/tag';
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
-import { AccessibilityInfo, StyleSheet, View, type TextInputInstance, type TextInputProps } from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  View,
+  type TextInputInstance,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native';
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '@/core/limits';
 import type { ItemDraft, ItemText } from '@/core/records';
 import { cleanItemText, itemTextProblems } from '@/core/text/itemText';
@@ -123,9 +130,12 @@ export function TextFields({ draft, onChange, autoFocus, onFocus, onBlur, ref }:
   );
 }
 
+/** Phones do this by themselves, and ignore the style. */
+const GROWS_WITH_TEXT = { fieldSizing: 'content' } as TextStyle;
+
 const styles = StyleSheet.create({
   // It scrolls inside past this height, so that the caret stays above a small phone's keyboard.
-  description: { maxHeight: 180 },
+  description: { maxHeight: 180, ...GROWS_WITH_TEXT },
   link: { gap: space.sm },
   more: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginVertical: -space.xs },
 });

@@ -18,11 +18,11 @@ it.each([
   expect(itemTextFromShare(text, title)).toMatchObject(expected);
 });
 
-it('always gives text that can be saved, and loses no word', () => {
+it('always gives text that can be saved, and loses no word', async () => {
   const word = fc.constantFrom('mug', '茶碗', '👨‍👩‍👧', 'https://example.com/x', 'long'.repeat(30), '\n');
   const words = (minLength) => fc.array(fc.tuple(word, fc.nat(999)), { minLength, maxLength: 120, size: 'max' });
   const join = (list) => list.map(([text, n]) => `${text}${n}`).join(' ');
-  fc.assert(
+  await fc.assert(
     fc.property(words(1), fc.option(words(0), { freq: 2, nil: [] }), (body, title) => {
       const item = itemTextFromShare(join(body), join(title));
       expect(itemTextProblems(item)).toEqual({});

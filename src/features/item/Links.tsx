@@ -91,5 +91,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.fill,
   },
-  address: { flex: 1 },
+  address: { flex: 1, minWidth: 0 },
 }));

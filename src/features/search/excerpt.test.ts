@@ -5,9 +5,9 @@ it('leaves text alone whose match is already in view', () => {
   expect(excerpt('A red\nmug', 'mug')).toBe('A red mug');
 });
 
-it('shows a match near the start of the line wherever it lies, and splits no emoji', () => {
+it('shows a match near the start of the line wherever it lies, and splits no emoji', async () => {
   const filler = fc.tuple(fc.constantFrom('word ', '茶', '😀', 'é\n'), fc.nat(700)).map(([unit, n]) => unit.repeat(n));
-  fc.assert(
+  await fc.assert(
     fc.property(filler, filler, (before, after) => {
       const line = excerpt(`${before}ﾏｸﾞｶｯﾌﾟ${after}`, 'まぐかっぷ');
       expect(line.indexOf('ﾏｸﾞｶｯﾌﾟ')).toBeGreaterThanOrEqual(0);

@@ -16,10 +16,10 @@ it('draws, moves or resizes by where the drag starts', () => {
   expect(dragged(box, { x: 0, y: 0 }, { x: 0.5, y: 0.125 }, reach)).toEqual({ x: 0, y: 0, width: 0.5, height: 0.125 });
 });
 
-it('never leaves the photo or shrinks to nothing', () => {
+it('never leaves the photo or shrinks to nothing', async () => {
   const amount = fc.double({ min: -1, max: 2, noNaN: true });
   const point = fc.record({ x: amount, y: amount });
-  fc.assert(
+  await fc.assert(
     fc.property(point, point, point, point, (a, b, c, d) => {
       const drawn = dragged(undefined, a, b, reach);
       for (const { x, y, width, height } of [

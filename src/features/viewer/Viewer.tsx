@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { Stack, useIsFocused } from 'expo-router';
+import { router, Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -44,6 +44,8 @@ export function Viewer({ item, images, start }: Props): ReactElement {
   const [index, setIndex] = useState(start);
   const count = images.length;
   const position = index + 1;
+  // A reload then shows the same photo.
+  useEffect(() => void (index === start || router.setParams({ at: index })), [index, start]);
 
   // As state, because a pull asks to close on each frame of its way back.
   const [closing, setClosing] = useState(false);

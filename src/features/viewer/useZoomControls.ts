@@ -3,7 +3,7 @@ import { useRef, type RefObject } from 'react';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 import { useDesktopInput } from '@/platform/desktop';
 
-export const MAX_ZOOM = 6;
+export const MAX_ZOOM = 4;
 const ZOOM_STEP = 1.6;
 const PAN_STEP = 80;
 /** How far the wheel turns to double the size. */
