@@ -25,7 +25,7 @@ export function comparator(order: SortOrder, locale: string): (a: Sortable, b: S
   return (a, b) => direction * (Date.parse(a.createdAt) - Date.parse(b.createdAt));
 }
 
-const SORTED_AT_ONCE = 256;
+const SORTED_AT_ONCE = 64;
 
 /** A stable merge sort that lets the screen draw meanwhile. `Array.sort` holds a phone for seconds on a large group. */
 export async function sortInSteps<T>(

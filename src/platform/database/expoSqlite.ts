@@ -21,8 +21,9 @@ export function stepDatabase(step: 1 | -1): Promise<void> {
   return withRegister((register, current) => register.execAsync(`PRAGMA user_version = ${current + step}`));
 }
 
-export async function openCurrentDatabase(): Promise<SqlDriver> {
-  const database = await withRegister((_, current) => openDatabaseAsync(`collection-${current}.db`, OPTIONS));
+export async function openSqlite(which: 'current' | 'next' = 'current'): Promise<SqlDriver> {
+  const step = which === 'next' ? 1 : 0;
+  const database = await withRegister((_, current) => openDatabaseAsync(`collection-${current + step}.db`, OPTIONS));
   // The app has a fixed set of statements, and preparing one costs a trip to another thread.
   const prepared = new Map<string, SQLiteStatement>();
 

@@ -1,7 +1,13 @@
-import { openCurrentDatabase, stepDatabase } from './expoSqlite';
+import { openSqlite, stepDatabase } from './expoSqlite';
 import type { Database } from './types';
 
-export const openDatabase: Database['openDatabase'] = openCurrentDatabase;
+export const openDatabase: Database['openDatabase'] = () => openSqlite('current');
+
+export const replaceDatabase: Database['replaceDatabase'] = async (fill) => {
+  const result = await fill(await openSqlite('next'));
+  await stepDatabase(1);
+  return result;
+};
 
 export const setDatabaseAside: Database['setDatabaseAside'] = async () => {
   await stepDatabase(1);

@@ -1,7 +1,7 @@
-import { DatabaseBusy } from '@/core/ports/sql';
+import { DatabaseBusy, type SqlDriver } from '@/core/ports/sql';
 import { explainStorageError } from '@/core/storageErrors';
 
-import { openCurrentDatabase, stepDatabase } from './expoSqlite';
+import { openSqlite, stepDatabase } from './expoSqlite';
 import { acquireLock, onAskedToLetGo, releaseLock, takeOverLock } from './tabLock';
 import type { Database } from './types';
 
@@ -22,15 +22,23 @@ async function onceFilesAreFree<T>(work: () => Promise<T>): Promise<T> {
   throw new DatabaseBusy();
 }
 
-export const openDatabase: Database['openDatabase'] = async () => {
+async function openWithLock(which: 'current' | 'next'): Promise<SqlDriver> {
   await acquireLock();
   try {
-    const driver = await onceFilesAreFree(openCurrentDatabase);
+    const driver = await onceFilesAreFree(() => openSqlite(which));
     return { ...driver, close: () => driver.close().finally(releaseLock) };
   } catch (error) {
     releaseLock();
     throw error;
   }
+}
+
+export const openDatabase: Database['openDatabase'] = () => openWithLock('current');
+
+export const replaceDatabase: Database['replaceDatabase'] = async (fill) => {
+  const result = await fill(await openWithLock('next'));
+  await stepWithLock(1);
+  return result;
 };
 
 async function stepWithLock(step: 1 | -1): Promise<void> {

@@ -8,6 +8,11 @@ export interface Database {
   /** `release` must close the store. Returns a function that stops listening. */
   onDatabaseTakenOver(release: () => Promise<void>): () => void;
   /**
+   * Opens a database beside a damaged one for `fill`, which must close it, and makes it current once `fill` has
+   * succeeded. A failure or a kill before that changes nothing. The damaged file and its photos are kept.
+   */
+  replaceDatabase<T>(fill: (sql: SqlDriver) => Promise<T>): Promise<T>;
+  /**
    * Keeps a damaged database and its photos as they are. The next one opened is new and empty. Resolves to a function
    * that makes the damaged one current again. No database may be open during either.
    */
