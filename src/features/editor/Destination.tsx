@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useGroup } from '@/features/nodes/useGroup';
 import { pickGroup } from '@/features/picker/pickGroup';
-import { shortPath } from '@/features/search/shortPath';
+import { shortPath } from '@/features/nodes/shortPath';
 import { attempt } from '@/ui/feedback';
 import { Row, Section } from '@/ui/Section';
 

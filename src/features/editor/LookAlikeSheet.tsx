@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_IMAGES } from '@/core/limits';
 import type { ItemDraft } from '@/core/records';
-import { shortPath } from '@/features/search/shortPath';
+import { shortPath } from '@/features/nodes/shortPath';
 import { Button } from '@/ui/Button';
 import { Photo } from '@/ui/Photo';
 import { Sheet } from '@/ui/Sheet';

@@ -5,7 +5,7 @@ import { defer } from 'rxjs';
 import { findByLink, getPath } from '@/data/queries';
 import type { Store } from '@/data/store';
 import { useStore } from '@/features/app/services';
-import { shortPath } from '@/features/search/shortPath';
+import { shortPath } from '@/features/nodes/shortPath';
 import { Notice } from '@/ui/Notice';
 import { useLive } from '@/ui/useLive';
 

@@ -11,8 +11,8 @@ import { Text } from '@/ui/Text';
 import { makeStyles, radius, space } from '@/ui/theme';
 import { Thumbnail } from '@/ui/Thumbnail';
 import { Touchable } from '@/ui/Touchable';
+import { PathLine } from './PathLine';
 import { useRowStyles } from './rowStyles';
-import { shortPath } from './shortPath';
 import { useJump } from './useJump';
 
 interface Props {
@@ -52,9 +52,7 @@ export function PhotoRow({ hit, added, onAdd }: Props): ReactElement {
             <Text testID="result-percent" variant="label" color="accent">
               {percent(score)}%
             </Text>
-            <Text variant="caption" color="muted" numberOfLines={1} style={styles.path}>
-              {shortPath(path)}
-            </Text>
+            <PathLine path={path} style={styles.path} />
           </View>
         </View>
       </Touchable>

@@ -6,8 +6,8 @@ import { Thumbnail } from '@/ui/Thumbnail';
 import { Touchable } from '@/ui/Touchable';
 import { excerpt } from './excerpt';
 import { Marked } from './Marked';
+import { PathLine } from './PathLine';
 import { useRowStyles } from './rowStyles';
-import { shortPath } from './shortPath';
 
 export interface TextRowHit {
   node: TreeNode;
@@ -46,9 +46,7 @@ export const TextRow = memo(function TextRow({ hit, query, testID, onPress }: Pr
             <Marked text={excerpt(elsewhere, query)} query={query} />
           </Text>
         ) : null}
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {shortPath(path)}
-        </Text>
+        <PathLine path={path} />
       </View>
     </Touchable>
   );
