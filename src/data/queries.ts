@@ -143,6 +143,14 @@ export async function getTotals(store: Store): Promise<Totals> {
   };
 }
 
+/** The database's pages in use and all photo files, the trash included. */
+export async function getStorageBytes(store: Store): Promise<number> {
+  const [databaseBytes] = await store.sql.column<number>(
+    'SELECT (page_count - freelist_count) * page_size FROM pragma_page_count, pragma_freelist_count, pragma_page_size',
+  );
+  return databaseBytes + (await readCounters(store.sql)).photoBytes;
+}
+
 /** Grows whenever a node or its photos change, and not for indexing, settings or upkeep. */
 export async function getRevision(store: Store): Promise<number> {
   return (await readCounters(store.sql)).revision;

@@ -150,6 +150,16 @@ describe('photos', () => {
     expect(await saveItem(store, draft)).toMatchObject({ parentId: rootId, thumbFile: draft.photos[0].thumbFile });
   });
 
+  test('count as storage used until they are purged', async () => {
+    const empty = await queries.getStorageBytes(store);
+    const large = await stagePhoto(store, { ...fakePhoto(1), photo: new Uint8Array(1e6) });
+    await trashNodes(store, [await item('Mug', rootId, { photos: [large] })]);
+    expect(await queries.getStorageBytes(store)).toBe(empty + large.bytes);
+    await emptyTrash(store);
+    expect(await queries.getStorageBytes(store)).toBe(empty);
+    expect(empty).toBeGreaterThan(0);
+  });
+
   test('are limited to ten', async () => {
     const photos = await Promise.all(Array.from({ length: 11 }, (_, i) => photo(i)));
     await expect(item('Mug', rootId, { photos })).rejects.toMatchObject(refusal('item.tooManyPhotos'));
