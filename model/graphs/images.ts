@@ -1,5 +1,7 @@
 import { END, Graph, type Value } from '../onnx';
 
+const MOST_GAIN = 4;
+
 /** Resizes the last two of four axes, averaging over all the pixels that each new one covers. */
 export function resized(g: Graph, image: Value, size: Value | number[]): Value {
   const sizes = g.concat([g.shape(image, 0, 2), size], 0);
@@ -19,13 +21,16 @@ export function blurred(g: Graph, image: Value, sigma: number): Value {
 
 /**
  * In: `rgba` [height, width, 4]; `size` [height, width].
- * Out: `image` [1, 3, height, width] at that size, from 0 to 1.
+ * Out: `image` [1, 3, height, width] at that size, from 0 to 1, brightened if it is dark; `gain`, by how much.
  */
 export function unpackGraph(): Graph {
   const g = new Graph();
   const rgba = g.input('rgba', 'uint8', ['height', 'width', 4]);
   const planes = g.op('Unsqueeze', [g.cast(g.slice(g.transpose(rgba, [2, 0, 1]), 0, 0, 3), 'float'), [0]]);
-  g.output('image', g.mul(resized(g, planes, g.cast(g.input('size', 'int32', [2]), 'int64')), 1 / 255));
+  const image = resized(g, planes, g.cast(g.input('size', 'int32', [2]), 'int64'));
+  const white = g.op('Clip', [g.op('ReduceMax', [image]), 255 / MOST_GAIN, 255]);
+  g.output('image', g.div(image, white));
+  g.output('gain', g.div(255, white));
   return g;
 }
 

@@ -18,7 +18,6 @@ const DETAILS_PER_READ = 25;
 
 /** Progress is in hundredths: the encoder's passes take this many, and the comparisons the rest. */
 const ENCODING = 70;
-const PASSES = QUERY_VIEWS.flatMap(({ turns }) => turns).length;
 
 /** Every item's best image, and then as many of their other images as there is time for. */
 function thinned(listed: PhotoMatch[]): PhotoMatch[] {
@@ -47,7 +46,9 @@ export async function createLearnedMatcher(open: OpenGraph): Promise<Matcher> {
         return pace();
       };
       await advance(0);
-      const seen = await observe(graphs, photo, QUERY_VIEWS, (passes) => advance((ENCODING * passes) / PASSES));
+      const seen = await observe(graphs, photo, QUERY_VIEWS, (passes) =>
+        advance((ENCODING * passes) / QUERY_VIEWS.turns),
+      );
       const query = await queryFeatures(graphs.embed, seen);
       const scores = await scan(graphs, query, table.chunks, signal);
       const listed =

@@ -21,7 +21,7 @@ export interface Overview {
 const NOISE = 2 / 255;
 const PLAIN = 8 / 255;
 
-function surveyDetail(gray: Float32Array, { width, height }: Size): { sharpness: number; content: Box } {
+function surveyDetail(gray: Float32Array, { width, height }: Size, gain: number): { sharpness: number; content: Box } {
   let [bends, slopes] = [0, 0];
   let [left, top, right, bottom] = [EDGE, EDGE, 0, 0];
   for (let y = 1; y < EDGE - 1; y++) {
@@ -46,7 +46,7 @@ function surveyDetail(gray: Float32Array, { width, height }: Size): { sharpness:
   };
   const [across, down] = [span(left, right, width), span(top, bottom, height)];
   return {
-    sharpness: (norm(bends) - NOISE) / (norm(slopes) + 1e-6),
+    sharpness: (norm(bends) - NOISE * Math.sqrt(gain)) / (norm(slopes) + 1e-6),
     content: { left: across[0], width: across[1], top: down[0], height: down[1] },
   };
 }
@@ -68,14 +68,14 @@ function strongestTint({ data }: Picture): number {
   return tint;
 }
 
-export async function overviewOf(graphs: Graphs, picture: Picture): Promise<Overview> {
+export async function overviewOf(graphs: Graphs, picture: Picture, gain: number): Promise<Overview> {
   const small = await resize(graphs, picture, SQUARE);
   const tiny = await resizeAndTurn(graphs, small, whole(SQUARE), { width: GLANCE_EDGE, height: GLANCE_EDGE });
   const glances = tiny.map((turned) => toBytes(grayOf(turned)));
   const gray = grayOf(small);
-  const { sharpness, content } = surveyDetail(gray, sizeOf(picture));
+  const { sharpness, content } = surveyDetail(gray, sizeOf(picture), gain);
   // Sensor noise is sharp too, but it is faint up close and gone from afar.
-  const contrast = Math.max(ramp(rangeOf(glances[0]), 4, 8), ramp(255 * rangeOf(gray), 20, 32));
+  const contrast = Math.max(ramp(rangeOf(glances[0]) / gain, 4, 8), ramp((255 * rangeOf(gray)) / gain, 20, 32));
   return {
     clarity: ramp(sharpness, 0.25, 0.4) * contrast,
     colourfulness: ramp(strongestTint(tiny[0]), 0.01, 0.03),

@@ -36,23 +36,18 @@ async function findKeypoints(graphs: Graphs, image: Picture): Promise<Pick<Obser
   return { places: Int16Array.from(places, Math.round), descriptors };
 }
 
-/** `onView` is called after each pass of the encoder, and may throw to stop. */
 export async function observe(
   graphs: Graphs,
   photo: Pixels,
-  plans: ViewPlan[],
+  plan: ViewPlan,
   onView?: (done: number) => Promise<void>,
 ): Promise<Observation> {
-  const picture = await toPicture(graphs, photo);
+  const { picture, gain } = await toPicture(graphs, photo);
   const size = sizeOf(picture);
   const halfSize = await resize(graphs, picture, { width: size.width >> 1, height: size.height >> 1 });
-  const overview = await overviewOf(graphs, picture);
+  const overview = await overviewOf(graphs, picture, gain);
   const miniature = await miniatureOf(graphs, picture, overview.content);
   const keypoints = await findKeypoints(graphs, picture);
-  const views: View[] = [];
-  for await (const view of encodeViews(graphs, picture, plans)) {
-    views.push(view);
-    await onView?.(views.length);
-  }
+  const views = await encodeViews(graphs, picture, plan, onView);
   return { ...overview, ...keypoints, size, views, miniature, halfSize };
 }

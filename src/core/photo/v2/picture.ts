@@ -27,12 +27,14 @@ export function sizeWithArea({ width, height }: Size, area: number): Size {
   return width >= height ? { width: long, height: short } : { width: short, height: long };
 }
 
-export async function toPicture(graphs: Graphs, photo: Pixels): Promise<Picture> {
+/** `gain` is how much a dark photo was brightened. */
+export async function toPicture(graphs: Graphs, photo: Pixels): Promise<{ picture: Picture; gain: number }> {
   const { width, height } = sizeWithArea(photo, WORKING_AREA);
   const { buffer, byteOffset, byteLength } = photo.data;
   const data = byteLength === buffer.byteLength ? photo.data : new Uint8Array(buffer, byteOffset, byteLength).slice();
   const rgba = { data, dims: [photo.height, photo.width, 4] };
-  return (await graphs.unpack.run({ rgba, size: integers(height, width) })).image;
+  const { image, gain } = await graphs.unpack.run({ rgba, size: integers(height, width) });
+  return { picture: image, gain: gain.data[0] };
 }
 
 /** A part of the picture at a new size, after 0, 1, 2 and 3 quarter turns anticlockwise. */
@@ -64,5 +66,8 @@ export function grayOf({ data }: Picture): Float32Array {
   return gray;
 }
 
-export const toBytes = (values: ArrayLike<number>): Uint8Array =>
-  new Uint8Array(Uint8ClampedArray.from(values, (value) => value * 255).buffer);
+export function toBytes(values: ArrayLike<number>): Uint8Array {
+  const bytes = new Uint8ClampedArray(values.length);
+  for (let i = 0; i < bytes.length; i++) bytes[i] = values[i] * 255;
+  return new Uint8Array(bytes.buffer);
+}

@@ -4,8 +4,6 @@ import { PATCH_EDGE, WORKING_AREA } from './sizes';
 
 /** One pass of the encoder over a part of a photo. */
 export interface View {
-  /** Quarter turns anticlockwise. */
-  turn: number;
   /** In patches. */
   grid: Size;
   /** The class token, then each patch's, row by row. */
@@ -19,7 +17,7 @@ export interface View {
 export interface ViewPlan {
   part: (size: Size) => Box;
   patches: number;
-  turns: number[];
+  turns: number;
 }
 
 const MIDDLE_EDGE = 0.7 * Math.sqrt(WORKING_AREA);
@@ -29,13 +27,10 @@ function middle({ width, height }: Size): Box {
   return { left, top, width: width - 2 * left, height: height - 2 * top };
 }
 
-export const SAVED_VIEWS: ViewPlan[] = [{ part: whole, patches: 256, turns: [0] }];
+export const SAVED_VIEWS: ViewPlan = { part: whole, patches: 256, turns: 1 };
 
-/** People aim at the thing that they search for, so the middle gets most of the work, and every way up. */
-export const QUERY_VIEWS: ViewPlan[] = [
-  { part: middle, patches: 144, turns: [0, 1, 2, 3] },
-  { part: whole, patches: 100, turns: [0] },
-];
+/** People aim at the thing that they search for, so the encoder sees the middle, every way up. */
+export const QUERY_VIEWS: ViewPlan = { part: middle, patches: 144, turns: 4 };
 
 const CENTRE_SPREAD = 0.25;
 
@@ -48,18 +43,25 @@ function salienceOf(attention: Float32Array, { width, height }: Size): Float32Ar
   return weights.map((weight) => weight / total);
 }
 
-export async function* encodeViews(graphs: Graphs, picture: Picture, plans: ViewPlan[]): AsyncGenerator<View> {
-  for (const { part, patches, turns } of plans) {
-    const box = part(sizeOf(picture));
-    const upright = sizeWithArea(box, patches);
-    const inPixels = { width: upright.width * PATCH_EDGE, height: upright.height * PATCH_EDGE };
-    const images = await resizeAndTurn(graphs, picture, box, inPixels);
-    const colours = await resizeAndTurn(graphs, images[0], whole(inPixels), upright);
-    for (const turn of turns) {
-      const { tokens, attention } = await graphs.encoder.run({ image: images[turn] });
-      const grid = sizeOf(colours[turn]);
-      const salience = salienceOf(floatsOf(attention), grid);
-      yield { turn, grid, tokens: floatsOf(tokens), salience, colours: toBytes(colours[turn].data) };
-    }
+/** `onView` is awaited after each pass of the encoder, and may reject to stop. */
+export async function encodeViews(
+  graphs: Graphs,
+  picture: Picture,
+  plan: ViewPlan,
+  onView?: (done: number) => Promise<void>,
+): Promise<View[]> {
+  const box = plan.part(sizeOf(picture));
+  const upright = sizeWithArea(box, plan.patches);
+  const inPixels = { width: upright.width * PATCH_EDGE, height: upright.height * PATCH_EDGE };
+  const images = await resizeAndTurn(graphs, picture, box, inPixels);
+  const colours = await resizeAndTurn(graphs, images[0], whole(inPixels), upright);
+  const views: View[] = [];
+  for (let turn = 0; turn < plan.turns; turn++) {
+    const { tokens, attention } = await graphs.encoder.run({ image: images[turn] });
+    const grid = sizeOf(colours[turn]);
+    const salience = salienceOf(floatsOf(attention), grid);
+    views.push({ grid, tokens: floatsOf(tokens), salience, colours: toBytes(colours[turn].data) });
+    await onView?.(views.length);
   }
+  return views;
 }
