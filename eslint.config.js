@@ -68,6 +68,18 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: tests,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExpressionStatement > CallExpression[callee.object.name="fc"][callee.property.name="assert"]',
+          message: 'Await or return it: fc.assert gives a promise, and otherwise cannot fail the test.',
+        },
+      ],
+    },
+  },
   forbid('core', [...['data', 'platform', 'features', 'ui'].flatMap(layer), ...frameworks, 'rxdb', 'rxdb/*', 'node:*']),
   forbid('data', [...['platform', 'features', 'ui'].flatMap(layer), ...frameworks, 'node:*']),
   forbid('platform', ['data', 'features', 'ui'].flatMap(layer)),

@@ -17,6 +17,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',
+    reducedMotion: 'reduce',
     actionTimeout: 20_000,
     // The offline tests turn it on. Elsewhere it would only copy the model for each test.
     serviceWorkers: 'block',

@@ -1,4 +1,6 @@
 import { readdirSync } from 'node:fs';
+import sharp from 'sharp';
+import { Library, openMatcher } from '../model/library';
 import { sharedPath } from '../test/shared';
 import type { App, Photos } from './support/App';
 import { alter, drawPicture, upsideDownAndDark, type Picture } from './support/pictures';
@@ -111,6 +113,43 @@ testWithShared('6. upside-down photo, real: another shot, among 100 other items'
   await app.addItem({ name: 'Shoe', photos: [sharedPath('photos/objects/colorful_sneaker/0.jpg')] });
   await app.addManyPhotos(others.slice(0, 100));
   await expectFoundUpsideDown(app, sharedPath('photos/objects/colorful_sneaker/1.jpg'));
+});
+
+/** Covers more or less of a photo with another, until the app's matcher scores it near 72%. */
+async function spoilUntilLoose(photo: Photo, other: Photo): Promise<Picture> {
+  const file = (it: Photo) => (typeof it === 'string' ? it : it.buffer);
+  const library = new Library(await openMatcher(2));
+  library.add('saved', await library.describe(file(photo)));
+  const cover = async (share: number) => {
+    const overlay = await sharp(file(other)).resize(640, 480).ensureAlpha(share).png().toBuffer();
+    return alter(photo, (image) => image.resize(640, 480).composite([{ input: overlay }]));
+  };
+  let [low, high] = [0, 1];
+  for (let step = 0; step < 12; step++) {
+    const share = (low + high) / 2;
+    const spoiled = await cover(share);
+    const score = (await library.search(spoiled.buffer))[0]?.[1] ?? 0;
+    if (Math.abs(score - 0.72) < 0.035) return spoiled;
+    [low, high] = score > 0.72 ? [share, high] : [low, share];
+  }
+  throw new Error('No blend of the two photos scores near 72%');
+}
+
+withPhotos('7. sensitivity change', async (app, photo, other) => {
+  await app.addItem({ name: 'Faint match', photos: one(photo) });
+  const query = await spoilUntilLoose(photo, other);
+  await app.waitUntilIndexed();
+  await app.searchByPhoto(query);
+  await expect(app.text('No matches')).toBeVisible();
+  await app.press('Back');
+
+  await app.press('Settings');
+  await app.page.getByRole('radio', { name: 'Loose' }).click();
+  await expect(app.page.getByRole('radio', { name: 'Loose' })).toBeChecked();
+  await app.press('Back');
+  await app.searchByPhoto(query);
+  await expect(app.results).toHaveText([/Faint match/]);
+  expect(Math.abs((await app.percentOf(app.results)) - 72)).toBeLessThanOrEqual(6);
 });
 
 withPhotos('8. add from photo search', async (app, photo, other) => {

@@ -1,3 +1,4 @@
+import { importLinks } from './support/importing';
 import { drag, finger, lift, mouse, pointIn } from './support/pointers';
 import { expect, test } from './support/test';
 
@@ -41,10 +42,10 @@ for (const [name, createPointer] of Object.entries({ mouse, finger })) {
 
   test(`by ${name}: a drag scrolls at the edge, far past the rows that were drawn`, async ({ app, page }) => {
     const pointer = await createPointer(page);
-    await app.importLinks('Links', 90);
+    await importLinks(app, 'Links', 90);
     await lift(pointer, app.row('Link 1'));
     await pointer.moveTo({ x: 150, y: 790 });
-    await expect(app.row('Link 90')).toBeInViewport({ timeout: 60_000 });
+    await expect(app.row('Link 90')).toBeInViewport({ timeout: 30_000 });
     await pointer.moveTo({ x: 150, y: 780 });
     await pointer.up();
     await expect(app.text('Order changed')).toBeVisible();
@@ -54,7 +55,7 @@ for (const [name, createPointer] of Object.entries({ mouse, finger })) {
 
 test('a finger still scrolls the list, and a long press that goes nowhere opens nothing', async ({ app, page }) => {
   const pointer = await finger(page);
-  await app.importLinks('Links', 40);
+  await importLinks(app, 'Links', 40);
   await lift(pointer, app.row('Link 2'));
   await pointer.up();
   await expect(page.getByTestId('drag-ghost')).toBeHidden();

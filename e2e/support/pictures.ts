@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 export interface Picture {
   name: string;
@@ -31,7 +31,7 @@ export async function drawPicture(seed: number, name = `picture-${seed}.jpg`): P
 }
 
 /** A drawn picture, or a file's path, changed by sharp. */
-export async function alter(photo: Picture | string, change: (image: sharp.Sharp) => sharp.Sharp): Promise<Picture> {
+export async function alter(photo: Picture | string, change: (image: Sharp) => Sharp): Promise<Picture> {
   const buffer = await change(sharp(typeof photo === 'string' ? photo : photo.buffer))
     .jpeg({ quality: 90 })
     .toBuffer();

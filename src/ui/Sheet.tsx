@@ -8,6 +8,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 import { COLUMN_WIDTH, FLOATING_SHADOW, makeStyles, radius, space } from './theme';
@@ -25,11 +26,18 @@ interface Props {
   children?: ReactNode;
 }
 
+const RISE = {
+  animationName: { from: { transform: [{ translateY: 56 }] } },
+  animationDuration: 180,
+  animationTimingFunction: 'ease-out',
+} as const;
+
 /** A modal panel, shown while it is mounted. iOS presents one at a time, so never open a second from inside it. */
 export function Sheet({ title, onClose = () => undefined, guarded, tall, footer, children }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useWindowDimensions().width > COLUMN_WIDTH;
+  const still = useReducedMotion();
   const heading = (
     <Text role="heading" aria-level={2} variant="title" numberOfLines={3} style={tall && styles.tallHeading}>
       {title}
@@ -49,9 +57,14 @@ export function Sheet({ title, onClose = () => undefined, guarded, tall, footer,
         behavior="padding"
         style={[styles.scrim, wide && styles.centred, { paddingTop: top + space.xl }]}
       >
-        <View
+        <Animated.View
           onAccessibilityEscape={onClose}
-          style={[styles.panel, tall && styles.tall, wide ? styles.floating : { paddingBottom: bottom }]}
+          style={[
+            styles.panel,
+            tall && styles.tall,
+            wide ? styles.floating : { paddingBottom: bottom },
+            !still && RISE,
+          ]}
         >
           {tall ? (
             <>
@@ -65,7 +78,7 @@ export function Sheet({ title, onClose = () => undefined, guarded, tall, footer,
             </ScrollView>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </Animated.View>
         <Pressable
           aria-hidden
           accessible={false}

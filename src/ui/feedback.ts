@@ -1,5 +1,6 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
+import { Keyboard } from 'react-native';
 import { Cancelled, UserError, type Message } from '@/core/errors';
 import { captureException } from '@/platform/monitoring';
 import { showToast } from './toasts';
@@ -18,6 +19,8 @@ export function describeError(error: unknown): string {
 export function showError(error: unknown): void {
   if (error instanceof Cancelled) return;
   if (!(error instanceof UserError) || error.cause) captureException(error);
+  // The toast would lie behind the keyboard.
+  Keyboard.dismiss();
   showToast({ message: describeError(error), problem: true });
 }
 

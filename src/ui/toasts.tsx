@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { toast, Toaster } from 'sonner-native';
 import { Text } from './Text';
 import { FLOATING_SHADOW, makeStyles, radius, space, TARGET } from './theme';
@@ -49,9 +50,11 @@ export function showToast(notice: Notice): void {
 
 /** Above the banner and the floating buttons. */
 const CLEARANCE = 140;
+/** Browsers run only Reanimated's predefined animations. */
+const ANIMATION = { enter: FadeInDown.duration(160), exit: FadeOut.duration(120) };
 
 export function ToastHost(): ReactElement {
-  return <Toaster position="bottom-center" offset={CLEARANCE} swipeToDismissDirection="left" />;
+  return <Toaster position="bottom-center" offset={CLEARANCE} swipeToDismissDirection="left" animation={ANIMATION} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

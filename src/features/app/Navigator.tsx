@@ -17,7 +17,14 @@ export function Navigator(): ReactElement {
   useIntake();
   return (
     <>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+      {/* Back swipes start at the edge only, or they would take rightward drags inside a screen. */}
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          fullScreenGestureEnabled: false,
+          contentStyle: { backgroundColor: colors.background },
+        }}
+      />
       <ConsentPrompt />
     </>
   );

@@ -14,6 +14,7 @@ import { useChildren } from '@/features/nodes/useChildren';
 import type { PlacedGroup } from '@/features/nodes/useGroup';
 import { useSearchByPhoto } from '@/features/search/useSearchByPhoto';
 import { BackupReminder } from '@/features/transfer/BackupReminder';
+import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { attempt } from '@/ui/feedback';
 import { Screen } from '@/ui/Screen';
@@ -123,7 +124,17 @@ export function GroupView({ placed, result }: Props): ReactElement {
         )}
         <View ref={listRef} collapsable={false} style={styles.rows}>
           {count === 0 ? (
-            <EmptyState glyph={FolderHeart} title={t`Nothing here yet. Add a group or item.`} />
+            <EmptyState
+              glyph={FolderHeart}
+              title={t`Nothing here yet. Add a group or item.`}
+              message={
+                isHome ? t`Give an item a photo, and you can find it again by photographing the real thing.` : undefined
+              }
+            >
+              {isHome && (
+                <Button kind="plain" label={t`Bring in bookmarks or a list`} onPress={() => router.push('/import')} />
+              )}
+            </EmptyState>
           ) : group.layout === 'grid' ? (
             <NodeGrid {...cells} />
           ) : (

@@ -43,6 +43,11 @@ export function Breadcrumb({ path, onOpen, targetId, onSegment }: Props): ReactE
         contentContainerStyle={styles.trail}
         onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
       >
+        {path.length === 0 && (
+          <Text aria-hidden variant="detail" color="muted">
+            {t`Home`}
+          </Text>
+        )}
         {path.map(({ id, name }, index) => {
           const current = index === path.length - 1;
           return (

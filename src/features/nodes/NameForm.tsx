@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Platform, type TextInputInstance } from 'react-native';
 import { Button } from '@/ui/Button';
 import { ButtonRow } from '@/ui/ButtonRow';
 import { describeError } from '@/ui/feedback';
@@ -15,6 +16,9 @@ export interface NameFormProps {
   onCancel: () => void;
 }
 
+// Android opens no keyboard for a field that asks before its modal can take the focus.
+const FOCUS_LATE = Platform.OS === 'android';
+
 /** Asks for one line of text. */
 export function NameForm({
   label,
@@ -27,6 +31,11 @@ export function NameForm({
   const { t } = useLingui();
   const [text, setText] = useState(initial);
   const [error, setError] = useState<string>();
+  const field = useRef<TextInputInstance>(null);
+  useEffect(() => {
+    const timer = FOCUS_LATE ? setTimeout(() => field.current?.focus(), 150) : undefined;
+    return () => clearTimeout(timer);
+  }, []);
   const submit = (): void => {
     onSubmit(text).catch((cause: unknown) => setError(describeError(cause)));
   };
@@ -37,7 +46,8 @@ export function NameForm({
   return (
     <>
       <TextField
-        autoFocus
+        ref={field}
+        autoFocus={!FOCUS_LATE}
         selectTextOnFocus
         label={label}
         value={text}

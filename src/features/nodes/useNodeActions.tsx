@@ -8,6 +8,7 @@ import { trashNodes } from '@/data/actions/trash';
 import { countContents, getNode } from '@/data/queries';
 import type { Store } from '@/data/store';
 import { useStore } from '@/features/app/services';
+import { splitTags } from '@/features/editor/tags';
 import { pickGroup } from '@/features/picker/pickGroup';
 import { confirm } from '@/ui/confirm';
 import { ask } from '@/ui/dialogs';
@@ -60,7 +61,7 @@ function createNodeActions(store: Store): NodeActions {
     tag: (ids) =>
       askLine(
         { title: t`Add tags`, label: t`Tags`, action: t`Add`, placeholder: t`Separate tags with commas` },
-        async (text) => showDone(t`Tags added`, await addTags(store, ids, text.split(/[,，、]/))),
+        async (text) => showDone(t`Tags added`, await addTags(store, ids, splitTags(text))),
       ),
     async move(ids, fromGroupId) {
       const groupId = await pickGroup({ title: t`Move to…`, action: t`Move here`, startAt: fromGroupId, moving: ids });

@@ -5,8 +5,9 @@ import { router } from 'expo-router';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, type ReactElement } from 'react';
+import { switchMap } from 'rxjs';
 import type { Language } from '@/core/records';
-import { watchTotals } from '@/data/queries';
+import { getStorageBytes, watchTotals } from '@/data/queries';
 import { updateSettings } from '@/data/settings';
 import { AdPrivacySection } from '@/features/ads/AdPrivacySection';
 import { useSettings, useStore } from '@/features/app/services';
@@ -48,6 +49,7 @@ function CollectionSection(): ReactElement {
   const { t } = useLingui();
   const store = useStore();
   const totals = useLive(useMemo(() => watchTotals(store), [store]));
+  const bytes = useLive(useMemo(() => watchTotals(store).pipe(switchMap(() => getStorageBytes(store))), [store]));
   const nodes = describeCounts(totals?.groups ?? 0, totals?.items ?? 0);
   const photos = plural(totals?.photos ?? 0, { one: '# photo', other: '# photos' });
   return (
@@ -56,7 +58,7 @@ function CollectionSection(): ReactElement {
         glyph={HardDrive}
         label={t`Storage used`}
         detail={t`${nodes}, ${photos}`}
-        value={totals && formatBytes(totals.photoBytes + totals.featureBytes)}
+        value={bytes === undefined ? undefined : formatBytes(bytes)}
       />
       <Row leads glyph={Trash} label={t`Recently deleted`} onPress={() => router.push('/trash')} />
     </Section>

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aim, positionBefore } from './aim';
 
 const rows = { groupCount: 3, count: 6 };
@@ -20,7 +20,7 @@ it('lets a sibling group be a target until the finger is nearly past it', () => 
 
 it('never mixes groups with items, aims a group at itself, or shifts under a still finger', () => {
   const anySlot = fc.double({ min: -2, max: 8, noNaN: true });
-  fc.assert(
+  return fc.assert(
     fc.property(fc.nat(5), fc.array(anySlot, { minLength: 1 }), (from, slots) => {
       let gap = from;
       for (const slot of slots) {
@@ -37,7 +37,7 @@ it('never mixes groups with items, aims a group at itself, or shifts under a sti
 });
 
 it('maps slots to rows as a splice would', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(fc.nat(7), fc.nat(7), (from, to) => {
       const order = [0, 1, 2, 3, 4, 5, 6, 7];
       order.splice(to, 0, ...order.splice(from, 1));

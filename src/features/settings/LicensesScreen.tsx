@@ -1,0 +1,38 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Header } from '@/ui/Header';
+import { Screen } from '@/ui/Screen';
+import { Row } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import notices from './licenses.json';
+
+export function LicensesScreen(): ReactElement {
+  const { t } = useLingui();
+  const [open, setOpen] = useState<string | null>(null);
+  return (
+    <Screen header={<Header title={t`Open-source licenses`} />}>
+      <FlatList<{ name: string; license: string; text: string }>
+        data={notices}
+        keyExtractor={({ name }) => name}
+        renderItem={({ item: { name, license, text } }) => (
+          <View>
+            <Row
+              label={name}
+              detail={license}
+              onPress={text ? () => setOpen(open === name ? null : name) : undefined}
+            />
+            {open === name && (
+              <Text selectable variant="caption" color="muted" style={styles.text}>
+                {text}
+              </Text>
+            )}
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ text: { paddingHorizontal: space.lg, paddingBottom: space.lg } });
