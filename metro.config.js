@@ -1,3 +1,4 @@
+const { existsSync } = require('node:fs');
 const { getDefaultConfig } = require('expo/metro-config');
 const sirv = require('sirv');
 
@@ -7,6 +8,15 @@ config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transfo
 config.resolver.sourceExts.push('po');
 config.resolver.assetExts.push('wasm', 'onnx');
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.(toolchain|cache)[\\/]/].flat();
+
+// A phone app can never fetch the model later, so a release without it must not build. The stamp is written last.
+config.resolver.resolveRequest = (context, name, platform) => {
+  const releasesModel = platform !== 'web' && !context.dev && name.endsWith('/bundledGraphs');
+  if (releasesModel && !existsSync(`${__dirname}/assets/model/stamp.txt`)) {
+    throw new Error('A phone release needs the photo-search model. Run `npm run model` first.');
+  }
+  return context.resolveRequest(context, name, platform);
+};
 
 // Metro inlines these values but does not know that its cache depends on them.
 config.cacheVersion = JSON.stringify(

@@ -2,7 +2,7 @@ import * as Sentry from '@sentry/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { SCREEN_CATEGORY, scrubEvent } from './scrub';
+import { keepOwnFrames, SCREEN_CATEGORY, scrubEvent } from './scrub';
 
 export interface Reporter {
   captureException(error: unknown): void;
@@ -10,7 +10,7 @@ export interface Reporter {
 }
 
 /** Those that catch crashes and locate them. The rest record touches, requests, logs and addresses. */
-const INTEGRATIONS = ['ReactNativeErrorHandlers', 'GlobalHandlers', 'RewriteFrames', 'DebugMeta', 'LinkedErrors'];
+const INTEGRATIONS = ['ReactNativeErrorHandlers', 'GlobalHandlers', 'RewriteFrames', 'DebugMeta'];
 
 export function startSentry(dsn: string): Reporter {
   Sentry.init({
@@ -22,7 +22,10 @@ export function startSentry(dsn: string): Reporter {
     enableNative: false,
     enableAutoSessionTracking: false,
     sendClientReports: false,
-    integrations: (defaults) => defaults.filter(({ name }) => INTEGRATIONS.includes(name)),
+    integrations: (defaults) => [
+      { name: 'OwnFrames', processEvent: keepOwnFrames },
+      ...defaults.filter(({ name }) => INTEGRATIONS.includes(name)),
+    ],
     beforeSend: (event, hint) => scrubEvent(event, hint.originalException),
   });
   return {
