@@ -6,7 +6,6 @@ const ZERO = {
   /** Images in each state, hidden ones included. */
   ...({ pending: 0, ready: 0, failed: 0 } satisfies Record<IndexState, number>),
   photoBytes: 0,
-  featureBytes: 0,
   /** The matcher that `indexState` speaks of. */
   indexVersion: 0,
   /** Grows with each commit that changes what a backup would hold, settings aside. */

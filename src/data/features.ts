@@ -81,7 +81,7 @@ export function saveFeatures(
     const image = await tx.images.get(imageId);
     if (!image) return false;
     const id = featureId(imageId, algoVersion);
-    tx.features.put({ ...(await tx.features.get(id)), id, imageId, algoVersion, bytes: vector.length + detail.length });
+    if (!(await tx.features.get(id))) tx.features.put({ id, imageId, algoVersion });
     tx.run(['REPLACE INTO feature_vectors VALUES (?, ?, ?, ?)', [id, imageId, algoVersion, vector]]);
     // Drivers differ on whether an empty blob is null, so none is ever passed.
     tx.run(['REPLACE INTO feature_details VALUES (?, ?)', [id, detail.length > 0 ? detail : null]]);

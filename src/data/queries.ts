@@ -29,10 +29,6 @@ export interface Totals {
   groups: number;
   photos: number;
   photoBytes: number;
-  /** Of every stored photo, those in the trash too. */
-  featureBytes: number;
-  /** The photos that are stored but not in the collection: mostly those in the trash. */
-  trashBytes: number;
 }
 
 /** Null once the node is gone, or in the trash. The root is a node too, with an empty name. */
@@ -128,18 +124,12 @@ export async function moveProblem(store: Store, ids: string[], targetId: string)
 }
 
 export async function getTotals(store: Store): Promise<Totals> {
-  const [[root], counters] = await Promise.all([
-    store.table('nodes').select('WHERE parentId = ?', [Anchor.live]),
-    readCounters(store.sql),
-  ]);
-  const { items, photos, photoBytes } = root.contents;
+  const [{ contents }] = await store.table('nodes').select('WHERE parentId = ?', [Anchor.live]);
   return {
-    items,
-    groups: groupsIn(root.contents) - 1,
-    photos,
-    photoBytes,
-    featureBytes: counters.featureBytes,
-    trashBytes: counters.photoBytes - photoBytes,
+    items: contents.items,
+    groups: groupsIn(contents) - 1,
+    photos: contents.photos,
+    photoBytes: contents.photoBytes,
   };
 }
 
@@ -157,7 +147,7 @@ export async function getRevision(store: Store): Promise<number> {
 }
 
 export function watchTotals(store: Store): Observable<Totals> {
-  return watch(store, ['nodes', 'features'], () => getTotals(store));
+  return watch(store, ['nodes'], () => getTotals(store));
 }
 
 /** The items last added or edited, newest first. */

@@ -55,7 +55,7 @@ export class Transaction {
     await updateTagCounts(this, nodeChanges);
     await updateTextIndex(this, nodeChanges);
     if (commit.nodes && !this.isOutOfSight) this.run(addToCounters({ revision: 1 }));
-    if (commit.images || commit.features) this.countPhotos();
+    if (commit.images) this.countPhotos();
     return [
       ...(await this.nodes.plans((node) => validate('nodes', node))),
       ...(await this.images.plans((image) => validate('images', image))),
@@ -66,14 +66,11 @@ export class Transaction {
   }
 
   private countPhotos(): void {
-    const amounts = { pending: 0, ready: 0, failed: 0, photoBytes: 0, featureBytes: 0 };
+    const amounts = { pending: 0, ready: 0, failed: 0, photoBytes: 0 };
     for (const { before, after } of this.images.changes()) {
       if (before) amounts[before.indexState]--;
       if (after) amounts[after.indexState]++;
       amounts.photoBytes += (after?.bytes ?? 0) - (before?.bytes ?? 0);
-    }
-    for (const { before, after } of this.features.changes()) {
-      amounts.featureBytes += (after?.bytes ?? 0) - (before?.bytes ?? 0);
     }
     this.run(addToCounters(amounts));
   }

@@ -100,13 +100,10 @@ async function checkFeatures(store: Store, images) {
     'a ready image has no features',
   );
 
-  const { pending, ready, failed, photoBytes, featureBytes } = await readCounters(store.sql);
+  const { pending, ready, failed, photoBytes } = await readCounters(store.sql);
   assertSame(
-    [pending, ready, failed, photoBytes, featureBytes],
-    [
-      ...['pending', 'ready', 'failed'].map((state) => inState(state).length),
-      ...[images, features].map((records) => sum(records.map((record) => record.bytes))),
-    ],
+    [pending, ready, failed, photoBytes],
+    [...['pending', 'ready', 'failed'].map((state) => inState(state).length), sum(images.map((image) => image.bytes))],
     'the counters',
   );
 }

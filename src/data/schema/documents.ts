@@ -34,7 +34,6 @@ export interface FeatureDocument {
   id: string;
   imageId: string;
   algoVersion: number;
-  bytes: number;
 }
 
 export const SETTINGS_ID = 'settings';

@@ -53,7 +53,7 @@ const SCHEMAS = {
     addedAt: date,
     attempts: count,
   }),
-  features: Joi.object({ id, imageId: id, algoVersion: count, bytes: count }),
+  features: Joi.object({ id, imageId: id, algoVersion: count }),
   settings: Joi.object({
     id,
     rootId: id,
