@@ -7,9 +7,11 @@ import { FOLDS, type Trial } from './trials';
 /** The share of queries that may list a wrong item. The promises are 5%, 20% and 50%: the rest is for other photos. */
 const FALSE_RATES = { strict: 0.022, standard: 0.13, loose: 0.35 };
 
+/** The candidates after these are too easy to teach anything. */
+const HARDEST = 16;
 const HIDDEN_UNITS = 8;
 const DECAY = 0.005;
-const STEPS = 400;
+const STEPS = 300;
 /** The weight of putting the right item first, beside that of judging each pair alone. */
 const RANKING_WEIGHT = 2;
 
@@ -66,11 +68,13 @@ function gradientOf(layers: Float64Array[], examples: Example[]): Float64Array[]
 function fitNetwork(trials: Trial[]): Network {
   const inputs = inputsOf(trials);
   const shares = sharesOf(trials);
-  const examples = trials.map(({ pairs }, i) => ({
-    rows: pairs.map(({ evidence }) => Float64Array.of(...standardized(inputs, evidence), 1)),
-    right: pairs.findIndex(({ right }) => right),
-    share: shares[i],
-  }));
+  const examples = trials
+    .map(({ pairs }) => pairs.filter(({ right }, rank) => right || rank < HARDEST))
+    .map((pairs, i) => ({
+      rows: pairs.map(({ evidence }) => Float64Array.of(...standardized(inputs, evidence), 1)),
+      right: pairs.findIndex(({ right }) => right),
+      share: shares[i],
+    }));
   const lengths = [...Array<number>(1 + HIDDEN_UNITS).fill(inputs.length + 1), HIDDEN_UNITS];
   const layers = lengths.map((length, layer) =>
     new Float64Array(length).map((_, i) => 0.3 * Math.sin((layer * 31 + i) ** 2)),

@@ -15,7 +15,7 @@ const POOLED_GAIN = 60;
 
 /**
  * Applies all that is fitted to one view and its photo's keypoints.
- * In: `tokens` [1 + patches, 384]; `salience` [1, patches]; `blobs` [keypoints, 128], with zeros for none.
+ * In: `tokens` [1 + patches, 384]; `salience` [1, patches]; `presence` [patches, 1]; `blobs` [keypoints, 128], with zeros for none.
  * Out, as int8: `vector` [1, 640]; `patches` [patches, 128]; `descriptors` [keypoints, 64].
  * Out, for fitting: `gist` [1, 768] and `texture` [1, 256], the vector's two parts before they are whitened.
  */
@@ -27,7 +27,8 @@ export function embedGraph(whitening: Whitening): Graph {
     g.output(name, g.op('Clip', [g.op('Round', [g.mul(rows, INT8_SCALE)]), -127, 127]), 'int8');
 
   const tokens = g.input('tokens', 'float', ['tokens', TOKEN_LENGTH]);
-  const patches = whiten(g.slice(tokens, 0, 1, END), whitening.patch);
+  const presence = g.input('presence', 'float', ['patches', 1]);
+  const patches = g.mul(whiten(g.slice(tokens, 0, 1, END), whitening.patch), presence);
   const pooled = g.unit(g.matMul(g.input('salience', 'float', [1, 'patches']), patches));
   const gist = g.concat([g.slice(tokens, 0, 0, 1), g.mul(pooled, POOLED_GAIN)], 1);
 
@@ -42,7 +43,7 @@ export function embedGraph(whitening: Whitening): Graph {
   const texture = g.reshape(residuals, [1, -1]);
 
   outputInt8('vector', g.concat([whiten(gist, whitening.gist), whiten(texture, whitening.texture)], 1));
-  outputInt8('patches', g.unit(g.slice(patches, 1, 0, PATCH_LENGTH)));
+  outputInt8('patches', g.mul(g.unit(g.slice(patches, 1, 0, PATCH_LENGTH)), presence));
   outputInt8('descriptors', descriptors);
   g.output('gist', gist);
   g.output('texture', texture);

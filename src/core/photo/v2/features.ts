@@ -8,7 +8,7 @@ export interface ViewFeatures {
   grid: Size;
   vector: Int8Array;
   patches: Int8Array;
-  /** The most salient patch has 255. */
+  /** Up to 255. */
   salience: Uint8Array;
   colours: Uint8Array;
 }
@@ -42,6 +42,7 @@ export function embedView(
   return embed.run({
     tokens: { data: view.tokens, dims: [view.salience.length + 1, TOKEN_LENGTH] },
     salience: { data: view.salience, dims: [1, view.salience.length] },
+    presence: { data: view.presence, dims: [view.presence.length, 1] },
     blobs: { data: descriptors, dims: [KEYPOINTS, RAW_DESCRIPTOR_LENGTH] },
   });
 }
@@ -57,7 +58,7 @@ export async function queryFeatures(embed: InferenceSession, seen: Observation):
       grid: view.grid,
       vector: output.vector.data as Int8Array,
       patches: output.patches.data as Int8Array,
-      salience: toBytes(view.salience.map((weight) => weight / most)),
+      salience: toBytes(view.salience.map((weight, i) => (weight * view.presence[i]) / most)),
       colours: view.colours,
     });
     descriptors = (output.descriptors.data as Int8Array).slice(0, (places.length / PLACE_LENGTH) * DESCRIPTOR_LENGTH);
