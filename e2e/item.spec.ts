@@ -86,6 +86,7 @@ test('the viewer turns and zooms by keyboard, wheel, double tap and pinch', asyn
   await zoom().toBeGreaterThan(2);
 
   await app.restart();
+  await expect(app.title).toHaveText('1 of 2');
   await zoom().toBeCloseTo(1);
   await page.mouse.dblclick(195, 420, { delay: 30 });
   await zoom().toBeGreaterThan(2);

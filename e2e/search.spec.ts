@@ -145,7 +145,14 @@ test('without the model, a search offers Retry and basic matching, and marks its
   await expect(app.text('These results use basic matching')).toBeVisible();
 
   await context.unroute('**/*.onnx');
+  const download = Promise.withResolvers<void>();
+  await context.route('**/*.onnx', (route) => download.promise.then(() => route.continue()));
   await app.press('Retry full matching');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await app.press('Cancel');
+  await expect(app.text('Search cancelled')).toBeVisible();
+  download.resolve();
+  await app.press('Search again');
   await expect(app.text('These results use basic matching')).toBeHidden();
   await expect(app.results.getByTestId('result-name')).toHaveText(['Poster copy'], { timeout: 60_000 });
 

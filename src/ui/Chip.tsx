@@ -28,7 +28,7 @@ export function Chip({ label, glyph, selected, ...rest }: Props): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center', paddingVertical: space.xs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

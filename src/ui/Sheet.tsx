@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -38,6 +38,8 @@ export function Sheet({ title, onClose = () => undefined, guarded, tall, footer,
   const { top, bottom } = useSafeAreaInsets();
   const wide = useWindowDimensions().width > COLUMN_WIDTH;
   const still = useReducedMotion();
+  const [viewHeight, setViewHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
   const heading = (
     <Text role="heading" aria-level={2} variant="title" numberOfLines={3} style={tall && styles.tallHeading}>
       {title}
@@ -72,7 +74,14 @@ export function Sheet({ title, onClose = () => undefined, guarded, tall, footer,
               {children}
             </>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              // Text that overflows must be reachable, and so scrollable, by keyboard.
+              tabIndex={contentHeight > viewHeight + 1 ? 0 : undefined}
+              onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_, height) => setContentHeight(height)}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {heading}
               {children}
             </ScrollView>

@@ -45,8 +45,9 @@ export function Editor({ session, isNew, openedFrom }: Props): ReactElement {
 
   const save = async (next: () => void): Promise<void> => {
     if (!fields.current?.check()) return;
-    if (!(await session.finish((final) => saveItem(store, final)))) return;
+    // The keyboard would cover the toast of a failed save.
     Keyboard.dismiss();
+    if (!(await session.finish((final) => saveItem(store, final)))) return;
     const name = draft.name.trim();
     showDone(t`Saved “${name}”`);
     leave(next);
@@ -106,7 +107,7 @@ export function Editor({ session, isNew, openedFrom }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  save: { marginRight: 10 },
+  save: { marginRight: 10, marginVertical: 6 },
   form: { gap: space.lg, padding: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },
   closing: { pointerEvents: 'none' },
 });

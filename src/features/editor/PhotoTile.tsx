@@ -24,6 +24,7 @@ interface Props {
 }
 
 const HOLD_MS = 350;
+const CLICK_MS = 100;
 const SLOP: [number, number] = [-8, 8];
 const NEVER: [number, number] = [-10_000, 10_000];
 const GLIDE = { duration: 160 };
@@ -36,6 +37,11 @@ export function PhotoTile({ photo, index, count, layout, order, onPress, onMove 
   const held = useSharedValue<{ x: number; y: number } | null>(null);
   // A mouse that lets go after a drag also clicks.
   const dragged = useSharedValue(false);
+
+  const drop = (to: number): void => {
+    onMove(index, to);
+    setTimeout(() => dragged.set(false), CLICK_MS);
+  };
 
   const onActivate = (): void => {
     'worklet';
@@ -56,7 +62,7 @@ export function PhotoTile({ photo, index, count, layout, order, onPress, onMove 
   const onDeactivate = (): void => {
     'worklet';
     held.set(null);
-    scheduleOnRN(onMove, index, order.get().indexOf(id));
+    scheduleOnRN(drop, order.get().indexOf(id));
   };
   // On a phone a vertical swipe scrolls the form, so a drag starts sideways or after a hold.
   const activeOffsetY = Platform.OS === 'web' ? SLOP : NEVER;
@@ -85,7 +91,6 @@ export function PhotoTile({ photo, index, count, layout, order, onPress, onMove 
         <Touchable
           feedback="fade"
           aria-label={t`Photo ${position} of ${count}`}
-          onPressIn={() => held.get() || dragged.set(false)}
           onPress={() => dragged.get() || onPress(index)}
           onKeyDown={({ nativeEvent }) => onMove(index, index + (KEY_STEPS[nativeEvent.key] ?? 0))}
           style={styles.tile}

@@ -81,6 +81,7 @@ export function Carousel({ images, index, onIndex, onOpen, onFindSimilar }: Prop
                 feedback="fade"
                 aria-label={t`Photo ${position} of ${count}`}
                 aria-current={page === index}
+                accessibilityState={{ selected: page === index }}
                 onPress={() => turnTo(page)}
                 style={[styles.thumbnail, page === index && styles.current]}
               >

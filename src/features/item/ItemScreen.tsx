@@ -17,6 +17,7 @@ import { BackButton, goBack, Header } from '@/ui/Header';
 import { IconButton } from '@/ui/IconButton';
 import { Screen } from '@/ui/Screen';
 import { space } from '@/ui/theme';
+import { useSingleVisit } from '@/ui/useSingleVisit';
 import { Carousel } from './Carousel';
 import { ItemText } from './ItemText';
 import { shareItem } from './shareItem';
@@ -29,6 +30,7 @@ export function ItemScreen(): ReactElement {
   const { rootId } = useSettings();
   const actions = useNodeActions();
   const { editItem } = useOpenEditor();
+  const visit = useSingleVisit();
   const placed = useItem(id);
   const [page, setPage] = useState(0);
   const [deleting, setDeleting] = useState(false);
@@ -53,7 +55,7 @@ export function ItemScreen(): ReactElement {
         onPress={() => attempt(() => actions.move([id], item.parentId))}
       />
       <IconButton glyph={Trash} label={t`Delete`} onPress={() => attempt(remove)} />
-      <IconButton glyph={Pencil} label={t`Edit`} onPress={() => attempt(() => editItem(id))} />
+      <IconButton glyph={Pencil} label={t`Edit`} onPress={() => visit(() => editItem(id))} />
     </Header>
   );
   return (
@@ -64,8 +66,8 @@ export function ItemScreen(): ReactElement {
             images={images}
             index={index}
             onIndex={setPage}
-            onOpen={(at) => router.push(`/photos/${encodeURIComponent(id)}?at=${at}`)}
-            onFindSimilar={() => openSimilar(store, item, images[index])}
+            onOpen={(at) => visit(() => router.push(`/photos/${encodeURIComponent(id)}?at=${at}`))}
+            onFindSimilar={() => visit(() => openSimilar(store, item, images[index]))}
           />
         )}
         <View style={styles.text}>

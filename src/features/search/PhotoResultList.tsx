@@ -21,6 +21,7 @@ import { space } from '@/ui/theme';
 import { useLive } from '@/ui/useLive';
 import { PhotoRow } from './PhotoRow';
 import type { PhotoQuery } from './searches';
+import { useJump } from './useJump';
 
 interface Props {
   query: PhotoQuery;
@@ -36,6 +37,7 @@ export function PhotoResultList({ query, hits, unindexed, addedTo, onAdded, onCh
   const { t } = useLingui();
   const store = useStore();
   const { sensitivity } = useSettings();
+  const jump = useJump();
   const listed = hits.filter((hit) => meets(hit.score, sensitivity));
 
   // An empty list has no row to move under a finger, so it alone catches up with the index by itself.
@@ -84,6 +86,7 @@ export function PhotoResultList({ query, hits, unindexed, addedTo, onAdded, onCh
           key={hit.item.id}
           hit={hit}
           added={addedTo.includes(hit.item.id)}
+          onPress={() => jump(hit.item)}
           onAdd={query.excludeItemId ? undefined : () => attempt(() => addTo(hit.item))}
         />
       ))}

@@ -13,27 +13,26 @@ import { Thumbnail } from '@/ui/Thumbnail';
 import { Touchable } from '@/ui/Touchable';
 import { PathLine } from './PathLine';
 import { useRowStyles } from './rowStyles';
-import { useJump } from './useJump';
 
 interface Props {
   hit: PhotoHit;
   /** Whether the searched photo has been added to this item. */
   added: boolean;
+  onPress: () => void;
   onAdd?: () => void;
 }
 
 const SIZE = 64;
 
-export function PhotoRow({ hit, added, onAdd }: Props): ReactElement {
+export function PhotoRow({ hit, added, onPress, onAdd }: Props): ReactElement {
   const { t } = useLingui();
   const rows = useRowStyles();
   const styles = useStyles();
-  const jump = useJump();
   const { item, image, path, score } = hit;
   const { name } = item;
   return (
     <View style={styles.line}>
-      <Touchable testID="result" onPress={() => jump(item)} style={[rows.row, styles.main]}>
+      <Touchable testID="result" onPress={onPress} style={[rows.row, styles.main]}>
         {image.thumbFile === item.thumbFile ? (
           <Thumbnail node={item} size={SIZE} />
         ) : (

@@ -61,6 +61,7 @@ export function QueryPanel({ query, onChange }: Props): ReactElement {
             selected
             glyph={X}
             label={t`Only in ${groupName}`}
+            disabled={!photo}
             onPress={() => onChange({ withinGroupId: undefined })}
           />
         )}

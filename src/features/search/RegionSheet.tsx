@@ -62,7 +62,7 @@ export function RegionSheet({ photo, initial, onAnswer }: Props): ReactElement {
     </>
   );
   return (
-    <Sheet tall guarded title={t`Drag a box round the thing`} onClose={() => onAnswer(null)} footer={footer}>
+    <Sheet tall guarded title={t`Drag a box round it`} onClose={() => onAnswer(null)} footer={footer}>
       <RegionCanvas photo={photo} region={region} onChange={setRegion} />
     </Sheet>
   );

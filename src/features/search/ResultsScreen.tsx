@@ -21,6 +21,7 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
+import { useSingleVisit } from '@/ui/useSingleVisit';
 import { PhotoResultList } from './PhotoResultList';
 import { QueryPanel } from './QueryPanel';
 import type { PhotoQuery } from './searches';
@@ -34,11 +35,12 @@ function Results({ query, setQuery }: { query: PhotoQuery; setQuery: (query: Pho
   const store = useStore();
   const { rootId, sensitivity } = useSettings();
   const { newItem } = useOpenEditor();
+  const visit = useSingleVisit();
   const outcome = usePhotoResults(query, setQuery);
   const [addedTo, setAddedTo] = useState<string[]>([]);
   const { photo, originGroupId, withinGroupId, basic, excludeItemId } = query;
 
-  const change = (patch: Partial<PhotoQuery>): void => setQuery({ ...query, ...patch });
+  const change = (patch: Partial<PhotoQuery>): void => setQuery({ ...query, stopped: false, ...patch });
   const back = (): void => goBack(groupAddress(originGroupId, rootId));
   const searchFor = (picked: PickedPhoto | undefined): void => {
     if (!picked) return;
@@ -73,7 +75,7 @@ function Results({ query, setQuery }: { query: PhotoQuery; setQuery: (query: Pho
       glyph={Plus}
       label={t`Add as new item`}
       disabled={!photo}
-      onPress={() => attempt(() => photo && newItem(originGroupId, { photos: [photo] }))}
+      onPress={() => photo && visit(() => newItem(originGroupId, { photos: [photo] }))}
       style={styles.addAsNew}
     />
   );
@@ -91,8 +93,13 @@ function Results({ query, setQuery }: { query: PhotoQuery; setQuery: (query: Pho
           <View style={styles.searching}>
             <Text color="muted" style={styles.centred}>{t`Searching…`}</Text>
             <ProgressBar label={t`Searching…`} done={outcome.progress} total={1} />
-            <Button kind="plain" label={t`Cancel`} onPress={back} />
+            <Button kind="plain" label={t`Cancel`} onPress={photo ? () => change({ stopped: true }) : back} />
           </View>
+        )}
+        {outcome.state === 'stopped' && (
+          <EmptyState glyph={ScanSearch} title={t`Search cancelled`}>
+            <Button label={t`Search again`} onPress={() => change({})} />
+          </EmptyState>
         )}
         {outcome.state === 'no-model' && (
           <EmptyState

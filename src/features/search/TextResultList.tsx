@@ -7,7 +7,7 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Text } from '@/ui/Text';
 import { space, useTheme } from '@/ui/theme';
-import { resultHeight } from './rowStyles';
+import { resultHeight, useScreenful } from './rowStyles';
 import { TextRow, type TextRowHit } from './TextRow';
 import { useJump } from './useJump';
 import type { TextResults } from './useTextResults';
@@ -26,6 +26,7 @@ export function TextResultList({ results, onMore, onSearchEverywhere }: Props): 
   const { t } = useLingui();
   const jump = useJump();
   const height = resultHeight(useTheme().textScale);
+  const screenful = useScreenful();
   const list = useRef<FlatList<TextRowHit>>(null);
   const { question, query, hits, done } = results;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
@@ -50,10 +51,11 @@ export function TextResultList({ results, onMore, onSearchEverywhere }: Props): 
       renderItem={({ item }) => <TextRow testID="result" hit={item} query={query} onPress={jump} />}
       getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
       ListFooterComponent={total}
-      initialNumToRender={12}
+      initialNumToRender={screenful}
       windowSize={5}
       onEndReached={onMore}
-      onEndReachedThreshold={0.2}
+      // Typing loads one screenful. Only a list that is being scrolled reads ahead.
+      onEndReachedThreshold={hits.length > screenful ? 2 : 0.1}
       keyboardShouldPersistTaps="handled"
       // In a browser any scroll would count as a drag, and take the focus from the field.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

@@ -1,8 +1,13 @@
-import { StyleSheet } from 'react-native';
-import { makeStyles, space } from '@/ui/theme';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { makeStyles, space, useTheme } from '@/ui/theme';
 
 /** Room for two lines of a name and the path. One height for all, so that a long list is never measured. */
 export const resultHeight = (textScale: number): number => Math.ceil(64 * textScale) + space.lg;
+
+/** Enough rows to run past the bottom of the window, so that there is always something to scroll to the next page. */
+export function useScreenful(): number {
+  return Math.ceil(useWindowDimensions().height / resultHeight(useTheme().textScale)) + 1;
+}
 
 export const useRowStyles = makeStyles(({ colors, textScale }) => ({
   row: {

@@ -21,6 +21,8 @@ export interface PhotoQuery {
   photo?: StoredPhoto;
   region?: Region;
   basic?: boolean;
+  /** Set by Cancel. */
+  stopped?: boolean;
   withinGroupId?: string;
   /** For "Find similar": the item that owns the photo. */
   excludeItemId?: string;

@@ -15,6 +15,7 @@ export type PhotoOutcome =
   | { state: 'searching'; progress: number }
   /** `unindexed` photos were still waiting when the search ran. */
   | { state: 'done'; hits: PhotoHit[]; unindexed: number }
+  | { state: 'stopped' }
   | { state: 'no-model' }
   | { state: 'failed'; error: unknown };
 
@@ -35,6 +36,7 @@ export function usePhotoResults(query: PhotoQuery, setQuery: (query: PhotoQuery)
   const [latest, setLatest] = useState<{ query: PhotoQuery; outcome: PhotoOutcome }>();
 
   useEffect(() => {
+    if (query.stopped) return undefined;
     const controller = new AbortController();
     const { signal } = controller;
     const report = (outcome: PhotoOutcome): void => void (signal.aborted || setLatest({ query, outcome }));
@@ -68,5 +70,6 @@ export function usePhotoResults(query: PhotoQuery, setQuery: (query: PhotoQuery)
   });
   useEffect(() => attempt(() => dropDeleted()), [returns]);
 
+  if (query.stopped) return { state: 'stopped' };
   return latest?.query === query ? latest.outcome : STARTED;
 }

@@ -1,12 +1,12 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createSerial } from '@/core/serial';
 import { searchText } from '@/data/search/textSearch';
 import { useStore } from '@/features/app/services';
 import { showError } from '@/ui/feedback';
+import { useScreenful } from './rowStyles';
 import type { TextRowHit } from './TextRow';
 
-const FIRST_SCREENFUL = 12;
 const PAGE = 40;
 
 export interface TextResults {
@@ -35,6 +35,8 @@ export function useTextResults({ query, tag, withinGroupId }: Request): { result
   const [revision, setRevision] = useState(0);
   const shown = useRef<TextResults>(undefined);
   const more = useRef<() => void>(undefined);
+  const screenful = useScreenful();
+  const firstCount = useEffectEvent(() => screenful);
   const asked = query.trim() !== '' || tag !== undefined;
   if (!asked && results) setResults(undefined);
 
@@ -63,7 +65,7 @@ export function useTextResults({ query, tag, withinGroupId }: Request): { result
       }).catch(showError);
     };
     // The same question again fills as many rows as before, so that the list keeps its place.
-    load([], Math.max(FIRST_SCREENFUL, shown.current?.question === question ? shown.current.hits.length : 0));
+    load([], Math.max(firstCount(), shown.current?.question === question ? shown.current.hits.length : 0));
     more.current = () => void (current && idle && load(shown.current!.hits, PAGE));
     return () => void (current = false);
   }, [store, inTurn, asked, focused, revision, query, tag, withinGroupId]);
