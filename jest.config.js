@@ -24,6 +24,43 @@ const inNode = {
   modulePathIgnorePatterns,
 };
 
+/** The app as a phone runs it: the platform's files, no more than Hermes offers, and stand-ins for native code. */
+function onPhone(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const babel = preset.transform['\\.[jt]sx?$'];
+  const reactNative = [
+    'react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    '@sentry',
+    'sonner-native',
+    'lucide-react-native',
+    'standard-navigation',
+    'mingo',
+  ];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/test/phone/environment.js',
+    testMatch: ['<rootDir>/test/phone/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
+    resolver: '<rootDir>/test/phone/resolver.js',
+    transform: { '\\.mjs$': babel, '\\.po$': '<rootDir>/test/phone/poTransformer.js' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...reactNative, ...esModules].join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Metro takes these packages' browser builds.
+      '^joi$': 'joi/dist/joi-browser.min.js',
+      '^papaparse$': 'papaparse/papaparse.min.js',
+    },
+    modulePathIgnorePatterns,
+  };
+}
+
 module.exports = {
   projects: [
     {
@@ -33,5 +70,7 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/test/(phone|builds)/'],
     },
     { ...inNode, displayName: 'builds', testMatch: ['<rootDir>/test/builds/*.test.ts'] },
+    onPhone('ios'),
+    onPhone('android'),
   ],
 };
