@@ -1,11 +1,19 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
+import { truncateVisible, visibleLength } from '@/core/text/length';
 
 export const PATH_SEPARATOR = '›';
 
 /** Groups from the top level down. An empty path is Home. */
 export function formatPath(path: readonly { name: string }[]): string {
   return path.length > 0 ? path.map((group) => group.name).join(` ${PATH_SEPARATOR} `) : t`Home`;
+}
+
+const BRIEF_NAME_LENGTH = 28;
+
+/** A name inside a toast's sentence, cut so that the verb stays in sight. */
+export function briefName(name: string): string {
+  return visibleLength(name) > BRIEF_NAME_LENGTH ? `${truncateVisible(name, BRIEF_NAME_LENGTH - 1).trimEnd()}…` : name;
 }
 
 export function formatNumber(value: number, maximumFractionDigits: number = 0): string {

@@ -13,6 +13,7 @@ import { pickGroup } from '@/features/picker/pickGroup';
 import { confirm } from '@/ui/confirm';
 import { ask } from '@/ui/dialogs';
 import { showDone } from '@/ui/feedback';
+import { briefName } from '@/ui/format';
 import { Sheet } from '@/ui/Sheet';
 import { NameForm, type NameFormProps } from './NameForm';
 import { describeCounts } from './summaries';
@@ -41,7 +42,7 @@ function askLine(
 function createNodeActions(store: Store): NodeActions {
   const moveTo = async (ids: string[], groupId: string): Promise<boolean> => {
     const undo = await moveNodes(store, ids, groupId);
-    const name = (await getNode(store, groupId))?.name || t`Home`;
+    const name = briefName((await getNode(store, groupId))?.name || t`Home`);
     showDone(t`Moved to “${name}”`, undo);
     return true;
   };
@@ -72,7 +73,7 @@ function createNodeActions(store: Store): NodeActions {
         countContents(store, ids),
         ids.length === 1 ? getNode(store, ids[0]) : null,
       ]);
-      const name = only?.name;
+      const name = only && briefName(only.name);
       const contents = describeCounts(groups, items);
       const agreed = await confirm({
         title: name ? t`Delete “${name}”?` : t`Delete the selection?`,

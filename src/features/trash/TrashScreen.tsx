@@ -16,6 +16,7 @@ import { Button } from '@/ui/Button';
 import { confirm } from '@/ui/confirm';
 import { EmptyState } from '@/ui/EmptyState';
 import { attempt, showDone } from '@/ui/feedback';
+import { briefName } from '@/ui/format';
 import { Header } from '@/ui/Header';
 import { offer } from '@/ui/menu';
 import { Screen } from '@/ui/Screen';
@@ -38,12 +39,12 @@ export function TrashScreen(): ReactElement {
   const nameOf = (node: TreeNode): string => node.name || t`Collection before the restore`;
 
   const restore = async (node: TreeNode): Promise<void> => {
-    const name = nameOf(node);
+    const name = briefName(nameOf(node));
     await restoreNodes(store, [node.id]);
     showDone(t`Restored “${name}”`);
   };
   const purge = async (node: TreeNode): Promise<void> => {
-    const name = nameOf(node);
+    const name = briefName(nameOf(node));
     const { groups, items } = await countContents(store, [node.id]);
     const contents = describeCounts(groups, items);
     const question = {
