@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 import { createGroup } from '@/data/actions/nodes';
 import { getSettings } from '@/data/settings';
@@ -118,6 +118,30 @@ it('finds an item from an upside-down, darker photo', async () => {
   const best = within(await eventually(() => screen.getAllByTestId('result')[0]));
   expect(best.getByText('Dots')).toBeOnTheScreen();
   expect(best.getByTestId('result-percent')).toHaveTextContent(/(8\d|9\d|100)%/);
+});
+
+it('opens an item’s map link, shares its photo, and shows the photo in full screen', async () => {
+  const picture = await device.picture('scene.jpg');
+  await withCollection((store, rootId) => addItem(store, rootId, 'Tea house', { picture, link: 'geo:0,0?q=Kyoto' }));
+  await start();
+  await fireEvent.press(await row('Tea house'));
+  await press(/^Open geo:/, 'link');
+  expect(Linking.openURL).toHaveBeenLastCalledWith(isIos ? 'maps:?q=Kyoto' : 'geo:0,0?q=Kyoto');
+
+  await press('Share');
+  if (isIos) {
+    await eventually(() => expect(Share.share.mock.lastCall[0].url).toMatch(/^file:.*\.jpg$/));
+    expect(await device.sharedText()).toContain('Tea house');
+  } else {
+    await press('Share the photo');
+    await eventually(() => expect(phone.sharedFile.name).toMatch(/\.jpg$/));
+  }
+
+  await press('View photo 1 of 1 in full screen');
+  await see('1 of 1');
+  await press('Zoom in');
+  await press('Close');
+  await seeNo('1 of 1');
 });
 
 it('deletes a group after saying how much it holds, and undoes that', async () => {

@@ -3,18 +3,16 @@ import { router, useFocusEffect } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { shorten } from '@/core/import/fitText';
 import type { ItemDraft } from '@/core/records';
 import { discardDraft, listDrafts } from '@/data/actions/drafts';
 import { useStore } from '@/features/app/services';
 import { Button } from '@/ui/Button';
 import { attempt } from '@/ui/feedback';
+import { briefName } from '@/ui/format';
 import { Notice } from '@/ui/Notice';
 import { space } from '@/ui/theme';
 import { confirmDiscard } from './confirmDiscard';
 import { editorAddress } from './openEditor';
-
-const SHOWN_NAME_LENGTH = 40;
 
 /** Offers the draft that a kill or a closed tab left behind. */
 export function DraftNotice(): ReactElement | null {
@@ -35,7 +33,7 @@ export function DraftNotice(): ReactElement | null {
     await discardDraft(store, draft.id);
     await look();
   };
-  const name = shorten(draft.name.trim(), SHOWN_NAME_LENGTH);
+  const name = briefName(draft.name.trim());
   return (
     <Notice
       glyph={PencilLine}

@@ -11,6 +11,7 @@ import { groupAddress, itemAddress } from '@/features/app/addresses';
 import { useSettings, useStore } from '@/features/app/services';
 import { Button } from '@/ui/Button';
 import { attempt, describeError, showDone } from '@/ui/feedback';
+import { briefName } from '@/ui/format';
 import { goBack, Header } from '@/ui/Header';
 import { IconButton } from '@/ui/IconButton';
 import { Notice } from '@/ui/Notice';
@@ -48,7 +49,7 @@ export function Editor({ session, isNew, openedFrom }: Props): ReactElement {
     // The keyboard would cover the toast of a failed save.
     Keyboard.dismiss();
     if (!(await session.finish((final) => saveItem(store, final)))) return;
-    const name = draft.name.trim();
+    const name = briefName(draft.name.trim());
     showDone(t`Saved “${name}”`);
     leave(next);
   };
@@ -60,7 +61,8 @@ export function Editor({ session, isNew, openedFrom }: Props): ReactElement {
     const reveal = openedFrom === draft.parentId ? undefined : '1';
     router.replace(editorAddress({ id: store.newId(), group: draft.parentId, reveal }));
   };
-  const giveTo = async ({ id, name }: TreeNode): Promise<void> => {
+  const giveTo = async (item: TreeNode): Promise<void> => {
+    const [id, name] = [item.id, briefName(item.name)];
     const given = await session.finish(async (final) => {
       for (const photo of final.photos) await addPhotoToItem(store, id, photo);
       await discardDraft(store, final.id);

@@ -15,6 +15,7 @@ import { Button } from '@/ui/Button';
 import { confirm } from '@/ui/confirm';
 import { EmptyState } from '@/ui/EmptyState';
 import { attempt, showDone } from '@/ui/feedback';
+import { briefName } from '@/ui/format';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
@@ -46,7 +47,8 @@ export function PhotoResultList({ query, hits, unindexed, addedTo, onAdded, onCh
   const searchAgain = useEffectEvent(() => onChange({}));
   useEffect(() => void (caughtUp && searchAgain()), [caughtUp]);
 
-  const addTo = async ({ id, name }: TreeNode): Promise<void> => {
+  const addTo = async (item: TreeNode): Promise<void> => {
+    const [id, name] = [item.id, briefName(item.name)];
     const agreed = await confirm({
       title: t`Add this photo to “${name}”?`,
       message: t`Each new angle makes the item easier to find.`,
