@@ -62,9 +62,9 @@ test('everything and a group export as files that import back', async ({ app, pa
   const html = await download(app, () => app.choose(/^Bookmarks/));
   expect(html.name).toMatch(/^Favorites-[\d-]+\.html$/);
   await app.press('Back');
-  await app.open('bookmarks');
-  await app.press('More for Travel');
-  await app.choose(/^(Export|Share)/);
+  await app.open('bookmarks', 'Travel');
+  await app.press('More');
+  await app.choose('Share');
   const csv = await download(app, () => app.choose(/^Spreadsheet/));
   expect(csv.buffer.toString()).toContain(`"'=1+1 <b>"`);
 

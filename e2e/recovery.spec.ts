@@ -37,7 +37,7 @@ test('a database that will not open is never replaced by an empty one, and can b
   await expect(recovery).toBeVisible();
   await app.expectAccessible();
 
-  // This photo's damage shows only while it is unpacked, after the old database was set aside.
+  // This photo's damage shows only while it is unpacked, when the new database is half made.
   const buffer = readFileSync(resolve(__dirname, '../test/samples/backup-1.zip'));
   buffer[1000] ^= 1;
   await pickWith(app, 'Restore from a backup', { name: 'bad.zip', mimeType: 'application/zip', buffer });

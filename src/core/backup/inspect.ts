@@ -2,7 +2,8 @@ import type { ByteSource } from '../ports/bytes';
 import { createPacer, type TaskOptions } from '../task';
 import { type Archive, openArchive } from './archive';
 import type { BackupHeader } from './format';
-import { largerThanDeclared, PhotoProblem } from './problems';
+import { PhotoProblem } from './photoProblem';
+import { largerThanDeclared } from './problems';
 import { locatePhoto, readCollection } from './read';
 import { TreeCheck } from './treeCheck';
 

@@ -1,7 +1,5 @@
 import { UserError } from '../errors';
-
-/** One photo is absent or damaged. The rest of the backup can still be restored. */
-export class PhotoProblem extends UserError {}
+import { PhotoProblem } from './photoProblem';
 
 export function notZip(file: string): UserError {
   return new UserError(

@@ -194,6 +194,7 @@ describe('any file', () => {
       ['unclosedQuote', 'name,note\nMug,"chipped\nPen,blue\n'],
       ['unclosedQuote', 'name,note\n"Big" mug,red\nPen,"blue"\n'],
       ['rowTooLong', `name\n"${'x'.repeat(1_100_000)}`],
+      ['tooManyColumns', 'a,'.repeat(301)],
       ['brokenJson', '{"features": [{"properties"'],
       ['otherJson', '{"roots": {}}'],
       ['tooManyRows', `name\n${'a\n'.repeat(200_001)}`],

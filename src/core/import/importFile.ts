@@ -1,7 +1,7 @@
 import type { ByteSource } from '../ports/bytes';
 import type { TaskOptions } from '../task';
 import { readBookmarks } from './bookmarks';
-import { guessMapping, type Mapping } from './mapping';
+import { type Column, columnsOf, guessMapping, type Mapping } from './mapping';
 import { type ImportPlan, MAX_FILE_MB } from './model';
 import { readPlaces } from './places';
 import { nothingFound, tooLarge, westernEncoding } from './problems';
@@ -9,11 +9,17 @@ import { planTable } from './rows';
 import { readTable, type Table } from './table';
 import { openTextFile, type TextFile } from './textFile';
 
+export interface Sheet {
+  table: Table;
+  mapping: Mapping;
+  columns: Column[];
+}
+
 /** A file that was read, and what it would become. Nothing is stored yet. */
 export interface ImportPreview extends ImportPlan {
   file: Pick<TextFile, 'name' | 'encoding'>;
   /** Only a spreadsheet has columns. */
-  sheet: { table: Table; mapping: Mapping } | null;
+  sheet: Sheet | null;
 }
 
 const HTML_START = /^\s*<(!|\?xml|(html|head|meta|title|h1|h3|dl|dt|a)[\s>])/i;
@@ -50,7 +56,11 @@ export async function previewSheet(
   mapping: Mapping,
   options: TaskOptions = {},
 ): Promise<ImportPreview> {
-  return toPreview(await planTable(table, mapping, options), file, { table, mapping });
+  return toPreview(await planTable(table, mapping, options), file, {
+    table,
+    mapping,
+    columns: columnsOf(table, mapping.hasHeader),
+  });
 }
 
 function toPreview(plan: ImportPlan, file: ImportPreview['file'], sheet: ImportPreview['sheet']): ImportPreview {

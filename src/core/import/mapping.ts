@@ -4,8 +4,6 @@ import { orderShownBy } from './dates';
 import type { Row, Table } from './table';
 
 const SAMPLE_ROWS = 200;
-/** Further cells are still imported, as details. */
-const MAX_COLUMNS = 200;
 const OWN_MEANINGS: Meaning[] = ['type', 'group', 'name', 'description', 'link', 'tags', 'date', 'fullText'];
 
 /** How a table is read. The app guesses it, and the user may change it. */
@@ -40,7 +38,7 @@ function sampleOf(table: Table, hasHeader: boolean): string[][] {
 export function columnsOf(table: Table, hasHeader: boolean): Column[] {
   const header = headerOf(table, hasHeader);
   const sample = sampleOf(table, hasHeader);
-  const width = Math.min(MAX_COLUMNS, Math.max(header.length, ...sample.map((cells) => cells.length)));
+  const width = Math.max(...[header, ...sample].map((cells) => cells.findLastIndex((cell) => cell.trim()) + 1));
   return Array.from({ length: width }, (_, at) => ({
     header: header[at]?.trim() ?? '',
     example: sample.find((cells) => cells[at]?.trim())?.[at].trim() ?? '',

@@ -22,6 +22,16 @@ export function tooManyRows(file: string, limit: number): UserError {
   );
 }
 
+export function tooManyColumns(file: string, row: number, limit: number): UserError {
+  return new UserError(
+    /* i18n */ {
+      id: 'import.tooManyColumns',
+      message: 'Row {row} of {file} has more than {limit} columns.',
+      values: { file, row, limit },
+    },
+  );
+}
+
 export function archive(file: string): UserError {
   return new UserError(
     /* i18n */ {

@@ -10,8 +10,6 @@ import { type Folder, PlanBuilder } from './planBuilder';
 import * as problems from './problems';
 import type { Row, Table } from './table';
 
-const ROWS_PER_STEP = 32;
-
 /** How the cells that hold several values are written. */
 interface Dialect {
   text(cell: string): string;
@@ -37,7 +35,6 @@ export async function planTable(table: Table, mapping: Mapping, options: TaskOpt
   const body = bodyOf(table, mapping.hasHeader);
   for (let at = 0; at < body.length; at += 1) {
     reader.read(body[at]);
-    if (at % ROWS_PER_STEP !== 0 && body[at].cells.length < 100) continue;
     options.onProgress?.(at, body.length);
     await pace();
   }

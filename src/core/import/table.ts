@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import type { TaskOptions } from '../task';
 import { isKnownHeader, looksLikeLink } from './columns';
 import { MAX_ROWS } from './model';
-import { nothingFound, rowTooLong, tooManyRows, unclosedQuote } from './problems';
+import { nothingFound, rowTooLong, tooManyColumns, tooManyRows, unclosedQuote } from './problems';
 import type { TextFile } from './textFile';
 
 /** No file holds this one, so it reads a plain list, whose lines may have commas in them. */
@@ -10,6 +10,7 @@ const NO_SEPARATOR = '\u001f';
 const SEPARATORS = [NO_SEPARATOR, ',', ';', '\t', '|'];
 /** How far down the header may be, below a title and notes. */
 const OPENING_ROWS = 30;
+const MAX_COLUMNS = 300;
 const MAX_ROW_LENGTH = 1024 * 1024;
 /** Excel's way of naming the separator, on a line of its own. */
 const SEPARATOR_HINT = /^"?sep=(.)"?\n/i;
@@ -46,6 +47,8 @@ export async function readTable(file: TextFile, opening: string, options: TaskOp
     if (broken) throw unclosedQuote(file.name, count + (broken.row ?? 0) + 1);
     for (const cells of data) {
       count += 1;
+      // Excel can pad each row with thousands of empty cells.
+      if (filled(cells.splice(MAX_COLUMNS)) > 0) throw tooManyColumns(file.name, count, MAX_COLUMNS);
       if (cells.some((cell) => cell.trim()) && !(hint && count === 1)) rows.push({ number: count, cells });
     }
     if (rows.length > MAX_ROWS + OPENING_ROWS) throw tooManyRows(file.name, MAX_ROWS);

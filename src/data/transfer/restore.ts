@@ -1,6 +1,6 @@
 import type { BackupNode } from '@/core/backup/format';
 import type { InspectedBackup, InspectOptions } from '@/core/backup/inspect';
-import { PhotoProblem } from '@/core/backup/problems';
+import { PhotoProblem } from '@/core/backup/photoProblem';
 import { readCollection, readPhoto } from '@/core/backup/read';
 import type { StoredPhoto } from '@/core/records';
 import { createPacer, stopIfCancelled } from '@/core/task';

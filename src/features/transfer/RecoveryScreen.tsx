@@ -5,6 +5,7 @@ import { UserError } from '@/core/errors';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { attempt, say } from '@/ui/feedback';
+import { Header } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
 import { restoreOverDamaged, saveWhatCanBeRead } from './recovery';
 
@@ -20,7 +21,7 @@ export function RecoveryScreen({ error, onRetry }: Props): ReactElement {
   // A newer version's data is sound, and this version must not touch it.
   const canRepair = known?.id !== 'database.newer';
   return (
-    <Screen>
+    <Screen header={<Header title={t`Favorites`} leading={null} />}>
       <EmptyState
         glyph={DatabaseZap}
         title={t`Your collection could not be opened`}

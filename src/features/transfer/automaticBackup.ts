@@ -9,6 +9,7 @@ import { canChooseFolder, chooseFolder, chosenFolder, forgetFolder } from '@/pla
 import type { ChosenFolder } from '@/platform/backupFolder/types';
 import { captureException } from '@/platform/monitoring';
 import { say } from '@/ui/feedback';
+import { loadJobs } from './loadJobs';
 import { backupPage } from './saveFile';
 
 export type AutomaticBackup =
@@ -75,7 +76,7 @@ async function tryOnce(store: Store, folder: ChosenFolder, signal: AbortSignal, 
   };
   onProgress(0, 1);
   try {
-    const { backUpToFolder } = await import('@/data/transfer/automaticBackup');
+    const { backUpToFolder } = await loadJobs();
     const result = await backUpToFolder(store, folder, backupPage(), { signal, onProgress });
     if (result) {
       await folder.rememberRun(result);

@@ -3,13 +3,14 @@ import { updateSettings } from '@/data/settings';
 import type { Store } from '@/data/store';
 import { confirm } from '@/ui/confirm';
 import { showDone } from '@/ui/feedback';
+import { loadJobs } from './loadJobs';
 import { backupPage, deliverBackup, describePhotosLeftOut, writeFile } from './saveFile';
 
 export async function backUp(store: Store): Promise<void> {
   const file = await writeFile(
     { title: t`Backing up…`, stem: 'favorites-backup', extension: 'zip' },
     async (sink, options) => {
-      const { writeBackup } = await import('@/data/transfer/backup');
+      const { writeBackup } = await loadJobs();
       return writeBackup(store, sink, backupPage(), options);
     },
   );

@@ -1,18 +1,19 @@
 import { t } from '@lingui/core/macro';
 import { randomUUID } from 'expo-crypto';
 import { openStore } from '@/data/store';
-import { openDatabase, setDatabaseAside } from '@/platform/database';
+import { openDatabase, replaceDatabase } from '@/platform/database';
 import { files } from '@/platform/files';
 import { confirm } from '@/ui/confirm';
 import { describeCounts } from '../nodes/summaries';
 import { pickAndRestore } from './restore';
+import { loadJobs } from './loadJobs';
 import { backupPage, describePhotosLeftOut, writeFile } from './saveFile';
 
 export async function saveWhatCanBeRead(): Promise<void> {
   const file = await writeFile(
     { title: t`Reading…`, stem: 'favorites-rescued', extension: 'zip' },
     async (sink, options) => {
-      const { writeRescue } = await import('@/data/transfer/rescue');
+      const { writeRescue } = await loadJobs();
       const sql = await openDatabase();
       return writeRescue({ sql, files }, sink, backupPage(), options).finally(() => sql.close());
     },
@@ -28,20 +29,15 @@ export async function saveWhatCanBeRead(): Promise<void> {
   await confirm({ title: t`Rescued ${counts}`, message: sentences.filter(Boolean).join('\n') });
 }
 
-/** True once a new database holds the backup. Otherwise the damaged one is back in its place. */
+/** True once a new database holds the backup. Otherwise the damaged one stays in its place. */
 export async function restoreOverDamaged(): Promise<boolean> {
   const restored = await pickAndRestore({
     target: async () => 'damaged',
-    async withStore(work) {
-      const putBack = await setDatabaseAside();
-      try {
-        const store = await openStore({ sql: await openDatabase(), files, newId: randomUUID });
-        return await work(store).finally(() => store.close());
-      } catch (error) {
-        await putBack();
-        throw error;
-      }
-    },
+    withStore: (work) =>
+      replaceDatabase(async (sql) => {
+        const store = await openStore({ sql, files, newId: randomUUID });
+        return work(store).finally(() => store.close());
+      }),
   });
   if (restored?.photosLeftOut)
     await confirm({ title: t`Restored`, message: describePhotosLeftOut(restored.photosLeftOut) });

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { InspectedBackup, InspectOptions } from '@/core/backup/inspect';
-import { PhotoProblem } from '@/core/backup/problems';
+import { PhotoProblem } from '@/core/backup/photoProblem';
 import { Cancelled, UserError } from '@/core/errors';
 import { explainStorageError } from '@/core/storageErrors';
 import { getTotals } from '@/data/queries';
@@ -13,6 +13,7 @@ import { say, showDone } from '@/ui/feedback';
 import { formatDate } from '@/ui/format';
 import { withProgress } from '@/ui/withProgress';
 import { describeCounts } from '../nodes/summaries';
+import { loadJobs } from './loadJobs';
 import { RestoreSheet, type RestoreTarget } from './RestoreSheet';
 import { describePhotosLeftOut } from './saveFile';
 
@@ -29,12 +30,12 @@ export async function pickAndRestore(destination: Destination): Promise<Restored
   const run = photoTolerantRunner();
   try {
     const backup = await run(t`Checking the backup…`, async (options) => {
-      const { inspectBackup } = await import('@/core/backup/inspect');
+      const { inspectBackup } = await loadJobs();
       return inspectBackup(picked.files, options);
     });
     const how = await askHow(backup, await destination.target());
     return await run(t`Restoring…`, async (options) => {
-      const { restoreBackup } = await import('@/data/transfer/restore');
+      const { restoreBackup } = await loadJobs();
       return destination.withStore((store) => restoreBackup(store, backup, how, options));
     });
   } catch (thrown) {

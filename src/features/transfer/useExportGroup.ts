@@ -7,6 +7,7 @@ import type { Store } from '@/data/store';
 import { attempt } from '@/ui/feedback';
 import { choose } from '@/ui/menu';
 import { useStore } from '../app/services';
+import { loadJobs } from './loadJobs';
 import { writeFile } from './saveFile';
 
 async function exportGroup(store: Store, groupId: string): Promise<void> {
@@ -24,7 +25,7 @@ async function exportGroup(store: Store, groupId: string): Promise<void> {
   if (!format) return;
   const title = name || t`Favorites`;
   const file = await writeFile({ title: t`Exporting…`, stem: title, extension: format }, async (sink, options) => {
-    const { writeExport } = await import('@/data/transfer/export');
+    const { writeExport } = await loadJobs();
     return writeExport(store, { groupId, format, title }, sink, options);
   });
   await file.deliver();

@@ -6,7 +6,7 @@ import { damagedEntry, encrypted, largerThanDeclared, unknownCompression } from 
 import * as zip from './records';
 
 /** Deflate can grow a thousandfold, so it is fed this little at a time. */
-const PACKED_SLICE_BYTES = 1024;
+const PACKED_SLICE_BYTES = 512;
 /** Sound data gives output at least once a block, and a block holds at most 64 KB. */
 const MAX_IDLE_BYTES = 128 * 1024;
 

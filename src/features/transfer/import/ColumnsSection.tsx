@@ -4,8 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import type { Meaning } from '@/core/import/columns';
 import { shorten } from '@/core/import/fitText';
-import { columnsOf, guessMapping, type Mapping, withMeaning } from '@/core/import/mapping';
-import type { Table } from '@/core/import/table';
+import type { Sheet } from '@/core/import/importFile';
 import { attempt } from '@/ui/feedback';
 import { choose } from '@/ui/menu';
 import { Row, Section } from '@/ui/Section';
@@ -28,14 +27,14 @@ const LABELS: Record<Meaning, MessageDescriptor> = {
 const EXAMPLE_LENGTH = 40;
 
 interface Props {
-  table: Table;
-  mapping: Mapping;
-  onChange: (mapping: Mapping) => void;
+  sheet: Sheet;
+  onMeaning: (column: number, meaning: Meaning) => Promise<void>;
+  onHasHeader: (hasHeader: boolean) => Promise<void>;
 }
 
-export function ColumnsSection({ table, mapping, onChange }: Props): ReactElement {
+export function ColumnsSection({ sheet, onMeaning, onHasHeader }: Props): ReactElement {
   const { t } = useLingui();
-  const { hasHeader, meanings } = mapping;
+  const { hasHeader, meanings } = sheet.mapping;
 
   async function changeMeaning(column: number, title: string, example: string): Promise<void> {
     const option = (value: Meaning, detail?: string) => ({ value, label: t(LABELS[value]), detail });
@@ -52,7 +51,7 @@ export function ColumnsSection({ table, mapping, onChange }: Props): ReactElemen
       option('detail', t`Added to the description, after the column’s name`),
       option('ignore'),
     ]);
-    if (meaning) onChange(withMeaning(mapping, column, meaning));
+    if (meaning) await onMeaning(column, meaning);
   }
 
   return (
@@ -60,9 +59,9 @@ export function ColumnsSection({ table, mapping, onChange }: Props): ReactElemen
       <Row
         label={t`First row`}
         value={hasHeader ? t`Column names` : t`An item`}
-        onPress={() => onChange(guessMapping(table, !hasHeader))}
+        onPress={() => attempt(() => onHasHeader(!hasHeader))}
       />
-      {columnsOf(table, hasHeader).map(({ header, example }, at) => {
+      {sheet.columns.map(({ header, example }, at) => {
         const number = at + 1;
         const title = shorten(header, EXAMPLE_LENGTH) || t`Column ${number}`;
         return (

@@ -22,7 +22,7 @@ import { useImport } from './useImport';
 
 export function ImportScreen(): ReactElement {
   const { t } = useLingui();
-  const { pending, refusal, pickFile, remap, finish } = useImport();
+  const { pending, refusal, pickFile, setMeaning, setHasHeader, finish } = useImport();
   const [together, setTogether] = useState(true);
   const header = <Header title={t`Import`} />;
 
@@ -64,7 +64,7 @@ export function ImportScreen(): ReactElement {
     <Screen scroll header={header} footer={footer}>
       <FileSummary pending={pending} />
       <PreviewSection nodes={preview.nodes} />
-      {preview.sheet && <ColumnsSection {...preview.sheet} onChange={(mapping) => attempt(() => remap(mapping))} />}
+      {preview.sheet && <ColumnsSection sheet={preview.sheet} onMeaning={setMeaning} onHasHeader={setHasHeader} />}
       {groupName && anythingNew && (
         <Section choice title={t`Where to put them`}>
           <Row label={t`In a group named “${groupName}”`} checked={together} onPress={() => setTogether(true)} />

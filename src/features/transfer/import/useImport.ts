@@ -2,17 +2,18 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { UserError } from '@/core/errors';
-import type { ImportPreview } from '@/core/import/importFile';
+import type { Meaning } from '@/core/import/columns';
+import type { ImportPreview, Sheet } from '@/core/import/importFile';
 import type { Mapping } from '@/core/import/mapping';
-import { type PlanSummary, summarize } from '@/core/import/summary';
+import type { PlanSummary } from '@/core/import/summary';
 import type { TaskOptions } from '@/core/task';
-import { countNew, importPlan } from '@/data/transfer/import';
 import { pickFiles } from '@/platform/documents';
 import { say, showDone } from '@/ui/feedback';
 import { withProgress } from '@/ui/withProgress';
 import { groupAddress } from '../../app/addresses';
 import { useSettings, useStore } from '../../app/services';
 import { describeCounts } from '../../nodes/summaries';
+import { type Jobs, loadJobs } from '../loadJobs';
 
 export interface PendingImport {
   preview: ImportPreview;
@@ -26,11 +27,10 @@ interface ImportFlow {
   /** Why the last file was refused. */
   refusal: string | null;
   pickFile(): Promise<void>;
-  remap(mapping: Mapping): Promise<void>;
+  setMeaning(column: number, meaning: Meaning): Promise<void>;
+  setHasHeader(hasHeader: boolean): Promise<void>;
   finish(groupName: string | null): Promise<void>;
 }
-
-const loadImporter = (): Promise<typeof import('@/core/import/importFile')> => import('@/core/import/importFile');
 
 export function useImport(): ImportFlow {
   const store = useStore();
@@ -38,10 +38,11 @@ export function useImport(): ImportFlow {
   const [pending, setPending] = useState<PendingImport | null>(null);
   const [refusal, setRefusal] = useState<string | null>(null);
 
-  async function read(job: (options: TaskOptions) => Promise<ImportPreview>): Promise<void> {
+  async function read(job: (jobs: Jobs, options: TaskOptions) => Promise<ImportPreview>): Promise<void> {
     const next = await withProgress(t`Reading…`, async (options) => {
-      const preview = await job(options);
-      return { preview, summary: summarize(preview), fresh: await countNew(store, preview, options.signal) };
+      const jobs = await loadJobs();
+      const preview = await job(jobs, options);
+      return { preview, summary: jobs.summarize(preview), fresh: await jobs.countNew(store, preview, options.signal) };
     });
     setPending(next);
     setRefusal(null);
@@ -51,7 +52,7 @@ export function useImport(): ImportFlow {
     const picked = await pickFiles({ multiple: false });
     if (!picked) return;
     try {
-      await read(async (options) => (await loadImporter()).previewImport(picked.files[0], options));
+      await read((jobs, options) => jobs.previewImport(picked.files[0], options));
     } catch (error) {
       if (!(error instanceof UserError)) throw error;
       setPending(null);
@@ -61,21 +62,28 @@ export function useImport(): ImportFlow {
     }
   }
 
-  async function remap(mapping: Mapping): Promise<void> {
+  async function remap(change: (jobs: Jobs, sheet: Sheet) => Mapping): Promise<void> {
     const { file, sheet } = pending?.preview ?? {};
     if (file && sheet)
-      await read(async (options) => (await loadImporter()).previewSheet(file, sheet.table, mapping, options));
+      await read((jobs, options) => jobs.previewSheet(file, sheet.table, change(jobs, sheet), options));
   }
 
   async function finish(groupName: string | null): Promise<void> {
     if (!pending) return;
-    const { added, topIds, undo } = await withProgress(t`Importing…`, (options) =>
-      importPlan(store, pending.preview, { groupName }, options),
+    const { added, topIds, undo } = await withProgress(t`Importing…`, async (options) =>
+      (await loadJobs()).importPlan(store, pending.preview, { groupName }, options),
     );
     router.dismissTo(groupAddress(rootId, rootId, topIds[0]));
     const counts = describeCounts(added.items > 0 ? 0 : added.groups, added.items);
     showDone(t`Imported ${counts}`, undo);
   }
 
-  return { pending, refusal, pickFile, remap, finish };
+  return {
+    pending,
+    refusal,
+    pickFile,
+    setMeaning: (column, meaning) => remap((jobs, { mapping }) => jobs.withMeaning(mapping, column, meaning)),
+    setHasHeader: (hasHeader) => remap((jobs, { table }) => jobs.guessMapping(table, hasHeader)),
+    finish,
+  };
 }
