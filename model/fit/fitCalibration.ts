@@ -124,10 +124,7 @@ export function crossValidate(trials: Trial[]): Ranking[] {
     return trials
       .filter((trial) => trial.fold === fold)
       .map(({ query, pairs }) => {
-        const results = pairs.map(({ item, evidence }): [string, number] => [
-          item,
-          scoreOf(calibration.cuts, oddsOf(calibration, evidence)),
-        ]);
+        const results = pairs.map(({ item, evidence }): [string, number] => [item, scoreOf(calibration, evidence)]);
         return { query, turn: 0, results: results.sort((a, b) => b[1] - a[1]) };
       });
   });

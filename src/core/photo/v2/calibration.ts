@@ -29,10 +29,19 @@ export function oddsOf({ inputs, weights, hidden }: Network, evidence: Evidence)
 const CEILING = 0.994;
 
 /** Rises with the odds, and passes through each threshold at its cut. */
-export function scoreOf(cuts: Calibration['cuts'], odds: number): number {
+function scoreAt(cuts: Calibration['cuts'], odds: number): number {
   const { loose, standard, strict } = THRESHOLDS;
   if (odds < cuts.loose) return loose * Math.exp((odds - cuts.loose) / 5);
   if (odds < cuts.standard) return loose + (standard - loose) * ramp(odds, cuts.loose, cuts.standard);
   if (odds < cuts.strict) return standard + (strict - standard) * ramp(odds, cuts.standard, cuts.strict);
   return strict + (CEILING - strict) * (1 - Math.exp((cuts.strict - odds) / 2.5));
+}
+
+/** The fitted photos hold no thing that comes in two colours, so the network would call a red one and a blue one alike. */
+function colourClash({ patchCast, patchPattern }: Evidence): number {
+  return ramp(patchCast, 0.45, 0.85) * ramp(-patchPattern, 0.45, 0.75);
+}
+
+export function scoreOf(calibration: Calibration, evidence: Evidence): number {
+  return scoreAt(calibration.cuts, oddsOf(calibration, evidence)) * (1 - 0.3 * colourClash(evidence));
 }
