@@ -36,8 +36,15 @@ async function sizeOf(image: Buffer) {
 
 /** The mean difference of two pictures' colours, out of 255. */
 async function difference(a: Buffer | string, b: Buffer | string) {
-  const small = (image: Buffer | string) =>
-    sharp(image).resize(24, 24, { fit: 'fill' }).toColourspace('srgb').removeAlpha().raw().toBuffer();
+  async function small(image: Buffer | string) {
+    // Decoded whole first, because sharp shrinks each format in its own way while loading it.
+    const { data, info } = await sharp(image)
+      .toColourspace('srgb')
+      .removeAlpha()
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    return sharp(data, { raw: info }).resize(24, 24, { fit: 'fill' }).raw().toBuffer();
+  }
   const [first, second] = await Promise.all([small(a), small(b)]);
   return first.reduce((sum, value, at) => sum + Math.abs(value - second[at]), 0) / first.length;
 }

@@ -124,8 +124,7 @@ export class Indexer {
         await markFailed(store, image.id);
         onFailure(indexingFailed(error));
       } else {
-        await slot.discard();
-        await slot.open().catch(async (unavailable: unknown) => {
+        await slot.replace().catch(async (unavailable: unknown) => {
           await cancelAttempt(store, image.id);
           throw unavailable;
         });

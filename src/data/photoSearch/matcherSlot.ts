@@ -71,10 +71,11 @@ export class MatcherSlot {
     await this.filled?.forget(imageIds);
   }
 
-  /** After an error that may have left the matcher broken. The next one has to pass a test before it is trusted. */
-  async discard(): Promise<void> {
+  /** After an error that may have left the matcher broken. Rejects unless a new one loads and passes a test. */
+  async replace(): Promise<void> {
     this.isSuspect = true;
     await this.close();
+    await this.open();
   }
 
   async close(): Promise<void> {

@@ -1,5 +1,5 @@
-import { Cancelled } from '@/core/errors';
-import type { Candidates } from '@/core/photo/matcher';
+import { Cancelled, UserError } from '@/core/errors';
+import type { Candidates, PhotoMatch } from '@/core/photo/matcher';
 import type { Region } from '@/core/ports/imaging';
 import { isUnreadablePhoto } from '@/core/ports/matching';
 import type { ItemImage, TreeNode } from '@/core/records';
@@ -73,21 +73,28 @@ function steadyProgress(onProgress: TaskOptions['onProgress']): (done: number, t
   };
 }
 
+async function match(
+  store: Store,
+  slot: MatcherSlot,
+  file: string,
+  options: PhotoSearchOptions,
+): Promise<PhotoMatch[]> {
+  const task = { signal: options.signal, onProgress: steadyProgress(options.onProgress) };
+  stopIfCancelled(task.signal);
+  const matcher = await slot.openFilled();
+  if (options.basic) await describeMissing(store, slot, task);
+  return matcher.search({ file, region: options.region }, candidatesIn(store, slot.algoVersion, options), task);
+}
+
 export async function findHits(
   store: Store,
   slot: MatcherSlot,
   file: string,
   options: PhotoSearchOptions,
 ): Promise<PhotoHit[]> {
-  const task = { signal: options.signal, onProgress: steadyProgress(options.onProgress) };
-  stopIfCancelled(task.signal);
-  const matcher = await slot.openFilled();
-  if (options.basic) await describeMissing(store, slot, task);
-
-  const candidates = candidatesIn(store, slot.algoVersion, options);
-  const matches = await matcher.search({ file, region: options.region }, candidates, task).catch(async (error) => {
+  const matches = await match(store, slot, file, options).catch(async (error: unknown) => {
     if (isUnreadablePhoto(error)) throw queryUnreadable(error);
-    if (!(error instanceof Cancelled)) await slot.discard();
+    if (!(error instanceof Cancelled || error instanceof UserError)) await slot.replace();
     throw error;
   });
   const imageIds = matches.map(({ imageId }) => imageId);

@@ -1,6 +1,6 @@
 import { filter, firstValueFrom } from 'rxjs';
 import sharp from 'sharp';
-import { Cancelled } from '@/core/errors';
+import { Cancelled, UserError } from '@/core/errors';
 import { createBasicMatcher } from '@/core/photo/v1/matcher';
 import { cropOf, fitWithin } from '@/platform/imaging/geometry';
 import { overFiles } from '@/platform/matching/pipeline';
@@ -10,7 +10,7 @@ import { saveItem } from '../actions/items';
 import { createGroup } from '../actions/nodes';
 import { stagePhoto } from '../actions/photos';
 import { purgeNodes, trashNodes } from '../actions/trash';
-import { adoptIndexVersion, beginAttempt, readDetails, saveFeatures } from '../features';
+import { adoptIndexVersion, beginAttempt, pendingImages, readDetails, saveFeatures } from '../features';
 import { getSettings } from '../settings';
 import { SUSPECT_DELAY_MS } from './indexer';
 import { createPhotoSearch, ModelUnavailable } from './service';
@@ -172,6 +172,17 @@ describe('indexing', () => {
     expect(await indexed()).toMatchObject({ failed: 0 });
   });
 
+  it('keeps a photo pending, and says why once, when the disk is full', async () => {
+    await addItem(1);
+    const full = new UserError({ id: 'storage.full', message: '' });
+    engine.before = async () => void jest.spyOn(store, 'write').mockRejectedValueOnce(full);
+    service.start();
+    await firstValueFrom(service.failures$);
+    await service.stop();
+    expect(failures).toEqual(['storage.full']);
+    expect(await pendingImages(store, 9)).toMatchObject([{ attempts: 0 }]);
+  });
+
   it('blames no photo when the model loads but cannot run', async () => {
     await addItem(1);
     engine.before = () => Promise.reject(new Error('unsupported instruction'));
@@ -250,6 +261,17 @@ describe('search', () => {
     release();
     expect(await namesFor(photo)).toEqual(['Item 1']);
     expect(engine.log.filter((line) => line.startsWith('open'))).toHaveLength(1);
+  });
+
+  it('recovers from a matcher that crashed, and calls one that stays broken unavailable', async () => {
+    const { photo } = await addItem(1);
+    service.start();
+    await indexed();
+    engine.before = jest.fn().mockRejectedValueOnce(new Error('trap'));
+    await expect(service.search(photo)).rejects.toThrow('trap');
+    expect(await namesFor(photo)).toEqual(['Item 1']);
+    engine.before = () => Promise.reject(new Error('trap'));
+    await expect(service.search(photo)).rejects.toBeInstanceOf(ModelUnavailable);
   });
 
   it('says so when the searched photo has gone', async () => {

@@ -13,7 +13,7 @@ it('fits a photo within an edge, and never enlarges it', () => {
 
 it('crops inside the photo and never to nothing, whatever box was dragged', () => {
   const region = fc.record({ x: fraction, y: fraction, width: fraction, height: fraction });
-  fc.assert(
+  return fc.assert(
     fc.property(size, region, (photo, box) => {
       const { x, y, width, height } = cropOf(photo, box);
       expect(Math.min(x, y, width - 1, height - 1)).toBeGreaterThanOrEqual(0);
@@ -25,7 +25,7 @@ it('crops inside the photo and never to nothing, whatever box was dragged', () =
 });
 
 it('shrinks by at most half a step, down to the fitted size', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(size, fc.constantFrom(128, 256, 640), (photo, edge) => {
       const sizes = [photo, ...shrinkSteps(photo, edge)];
       const edges = sizes.map(({ width, height }) => Math.max(width, height));

@@ -43,5 +43,7 @@ export function toJpeg(image: ImageRef): Promise<Uint8Array> {
 
 /** The manipulator never hands out raw pixels. */
 export async function toPixels(image: ImageRef): Promise<Pixels> {
-  return decodePng(await encode(image, SaveFormat.PNG));
+  // Resizing makes iOS redraw the image, which would otherwise keep its palette or its colour space.
+  const redrawn = ImageManipulator.manipulate(image).resize({ width: image.width, height: image.height });
+  return decodePng(await lend(redrawn, (plain) => encode(plain, SaveFormat.PNG)));
 }
