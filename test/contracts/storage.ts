@@ -1,4 +1,4 @@
-import { openDatabase, setDatabaseAside } from '@/platform/database';
+import { openDatabase, replaceDatabase } from '@/platform/database';
 import { files, usePhotoUri } from '@/platform/files';
 import { keepState, recallState } from '@/platform/session';
 
@@ -73,16 +73,17 @@ export const storageContracts: Contract[] = [
     expected: { outcomes: ['succeeded', 'failed', 'succeeded'], rows: [[1], [2]] },
   },
   {
-    title: 'database: sets one aside, and puts it back',
+    title: 'database: is replaced only by one that was filled to the end',
     async observe() {
       const tables = () => withDatabase((database) => database.all('SELECT name FROM sqlite_master', []));
+      const replaceBy = (script) =>
+        replaceDatabase((database) => database.exec(script).finally(() => database.close()));
       await withDatabase((database) => database.exec('CREATE TABLE precious (value)'));
-      const putBack = await setDatabaseAside();
-      const aside = await tables();
-      await putBack();
-      return { aside, back: await tables() };
+      const failed = [await outcomeOf(replaceBy('no SQL')), await tables()];
+      await replaceBy('CREATE TABLE restored (value)');
+      return { failed, replaced: await tables() };
     },
-    expected: { aside: [], back: [['precious']] },
+    expected: { failed: ['failed', [['precious']]], replaced: [['restored']] },
   },
   {
     title: 'session: recalls what was kept',

@@ -53,6 +53,13 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopColor: colors.line,
   },
   own: { minHeight: 40, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
-  badge: { paddingHorizontal: 6, borderWidth: 1, borderColor: colors.muted, borderRadius: 6, fontWeight: '600' },
+  badge: {
+    flexShrink: 0,
+    paddingHorizontal: 6,
+    borderWidth: 1,
+    borderColor: colors.muted,
+    borderRadius: 6,
+    fontWeight: '600',
+  },
   words: { flexShrink: 1 },
 }));
