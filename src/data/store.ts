@@ -82,7 +82,7 @@ async function assemble(sql: Connection, { files, newId, now = Date.now }: Store
       await storage.transaction(async () => {
         const tx = new Transaction(storage, sql, signal);
         result = await action(tx, new TreeEditor(tx));
-        return tx.plans((commit) => changes$.next(commit));
+        return tx.finish((commit) => changes$.next(commit));
       });
       return result;
     },

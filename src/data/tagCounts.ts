@@ -1,7 +1,7 @@
 import { chunks } from '@/core/chunks';
 
 import type { NodeDocument } from './schema/documents';
-import type { Reader } from './sqlite/connection';
+import { RECORDS, type Reader } from './sqlite/connection';
 import { DOCUMENTS_PER_STEP, type Change } from './sqlite/pendingWrites';
 import type { Transaction } from './transaction';
 import { HIDDEN_PARENTS } from './tree/scope';
@@ -36,7 +36,7 @@ export async function updateTagCounts(tx: Transaction, changes: Change<NodeDocum
   const rows = [...amounts.values()].filter(([, , amount]) => amount !== 0);
   if (rows.length === 0) return;
   tx.run([
-    `INSERT INTO tag_counts SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?) WHERE true
+    `INSERT INTO tag_counts SELECT fields ->> 0, fields ->> 1, fields ->> 2 FROM ${RECORDS} WHERE true
      ON CONFLICT DO UPDATE SET count = count + excluded.count`,
     [JSON.stringify(rows)],
   ]);

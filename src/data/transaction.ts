@@ -43,8 +43,8 @@ export class Transaction {
     this.statements.push(statement);
   }
 
-  /** Validates the documents, and adds all that follows from them: the text index, tag counts and counters. */
-  async plans(announce: (commit: Commit) => void): Promise<WritePlan[]> {
+  /** Adds all that follows from the documents (the text index, tag counts and counters), and returns what to commit. */
+  async finish(announce: (commit: Commit) => void): Promise<AsyncIterable<WritePlan>> {
     const nodeChanges = this.nodes.changes();
     const commit: Commit = {
       nodes: nodeChanges.length > 0,
@@ -56,13 +56,15 @@ export class Transaction {
     await updateTextIndex(this, nodeChanges);
     if (commit.nodes && !this.isOutOfSight) this.run(addToCounters({ revision: 1 }));
     if (commit.images) this.countPhotos();
-    return [
-      ...(await this.nodes.plans((node) => validate('nodes', node))),
-      ...(await this.images.plans((image) => validate('images', image))),
-      ...(await this.features.plans((feature) => validate('features', feature))),
-      ...(await this.settings.plans((settings) => validate('settings', settings))),
-      { statements: this.statements, announce: () => announce(commit) },
-    ];
+    return this.plans(() => announce(commit));
+  }
+
+  private async *plans(announce: () => void): AsyncGenerator<WritePlan> {
+    yield* this.nodes.plans((node) => validate('nodes', node));
+    yield* this.images.plans((image) => validate('images', image));
+    yield* this.features.plans((feature) => validate('features', feature));
+    yield* this.settings.plans((settings) => validate('settings', settings));
+    yield { statements: this.statements, announce };
   }
 
   private countPhotos(): void {

@@ -28,6 +28,8 @@ async function launch(profile: string, baseURL: string, launchOptions: LaunchOpt
     locale: 'en-US',
     serviceWorkers: 'block',
   });
+  // tsx wraps named functions in this helper, also those that are sent to the page.
+  await context.addInitScript('globalThis.__name = (value) => value');
   const session = await context.browser().newBrowserCDPSession();
   const { processInfo } = await session.send('SystemInfo.getProcessInfo');
   const { id } = processInfo.find((process) => process.type === 'browser');

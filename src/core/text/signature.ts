@@ -18,6 +18,8 @@ export const OTHER_AREA: Area = { first: 1 << NAME_AREA.bits, bits: 13 };
 export const BUCKETS = OTHER_AREA.first + (1 << OTHER_AREA.bits);
 
 const SPACE = 32;
+/** From here on a character is a word's worth, and most words are two of them. */
+const FIRST_IDEOGRAPH = 0x3400;
 const MIX_A = 0x9e3779b1;
 const MIX_B = 0x85ebca6b;
 const MIX_C = 0xc2b2ae35;
@@ -37,11 +39,13 @@ function visitBuckets(text: string, { first, bits }: Area, visit: (bucket: numbe
       continue;
     }
     run++;
-    if (run >= 3) visit(first + (imul(two ^ code, MIX_C) >>> shift), 3);
+    const isIdeograph = code >= FIRST_IDEOGRAPH;
+    if (run >= 3 && !isIdeograph) visit(first + (imul(two ^ code, MIX_C) >>> shift), 3);
     if (run >= 2) {
       two = imul(one ^ code, MIX_B);
       visit(first + (two >>> shift), 2);
       visit(first + (imul(two, MIX_A) >>> shift), 2);
+      if (isIdeograph) visit(first + (imul(two, MIX_C) >>> shift), 2);
     }
     one = imul(code, MIX_A);
     visit(first + (one >>> shift), 1);

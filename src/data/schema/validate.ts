@@ -27,25 +27,30 @@ function checkText(node: NodeDocument, helpers: Joi.CustomHelpers): NodeDocument
   return problem ? helpers.error('any.invalid', { problem }) : node;
 }
 
+// Fields that a schema does not name are RxDB's own.
+const record = Joi.object().prefs({ convert: false, presence: 'required', allowUnknown: true });
+
 const SCHEMAS = {
-  nodes: Joi.object({
-    ...itemText,
-    id,
-    type: Joi.valid('group', 'item'),
-    parentId: id,
-    sortKey: Joi.number(),
-    createdAt: date,
-    updatedAt: date,
-    thumbFile: fileName.allow(null),
-    groupCount: count,
-    itemCount: count,
-    layout: Joi.valid('list', 'grid'),
-    origin: Joi.string().optional(),
-    contents: Joi.object({ items: count, photos: count, photoBytes: count, levels: Joi.array().items(count) }),
-    textRow: count.optional(),
-    deletedFrom: Joi.object({ parentId: id, sortKey: Joi.number() }).optional(),
-  }).custom(checkText),
-  images: Joi.object({
+  nodes: record
+    .keys({
+      ...itemText,
+      id,
+      type: Joi.valid('group', 'item'),
+      parentId: id,
+      sortKey: Joi.number(),
+      createdAt: date,
+      updatedAt: date,
+      thumbFile: fileName.allow(null),
+      groupCount: count,
+      itemCount: count,
+      layout: Joi.valid('list', 'grid'),
+      origin: Joi.string().optional(),
+      contents: Joi.object({ items: count, photos: count, photoBytes: count, levels: Joi.array().items(count) }),
+      textRow: count.optional(),
+      deletedFrom: Joi.object({ parentId: id, sortKey: Joi.number() }).optional(),
+    })
+    .custom(checkText),
+  images: record.keys({
     ...photo,
     itemId: id,
     order: count.less(MAX_IMAGES),
@@ -53,8 +58,8 @@ const SCHEMAS = {
     addedAt: date,
     attempts: count,
   }),
-  features: Joi.object({ id, imageId: id, algoVersion: count }),
-  settings: Joi.object({
+  features: record.keys({ id, imageId: id, algoVersion: count }),
+  settings: record.keys({
     id,
     rootId: id,
     sensitivity: Joi.valid('strict', 'standard', 'loose'),
@@ -65,15 +70,12 @@ const SCHEMAS = {
     backupReminderDismissedAt: date.allow(null),
   }),
   // A draft is kept as typed, so the limits on text do not apply yet.
-  drafts: Joi.object({ ...itemText, id, parentId: id, photos: Joi.array().items(Joi.object(photo).unknown()) }),
+  drafts: record.keys({ ...itemText, id, parentId: id, photos: Joi.array().items(Joi.object(photo)) }),
 };
 
-// Fields that the schema does not name are RxDB's own.
-const OPTIONS: Joi.ValidationOptions = { convert: false, presence: 'required', allowUnknown: true };
-
 /** Throws a UserError for text past its limits. joi's own messages quote the record, so they never leave here. */
-export function validate(kind: keyof typeof SCHEMAS, record: object): void {
-  const detail = SCHEMAS[kind].validate(record, OPTIONS).error?.details[0];
+export function validate(kind: keyof typeof SCHEMAS, value: object): void {
+  const detail = SCHEMAS[kind].validate(value).error?.details[0];
   if (!detail) return;
   const problem = detail.context?.problem as Message | undefined;
   throw problem ? new UserError(problem) : new Error(`Invalid record in ${kind}: ${detail.path[0]} (${detail.type})`);

@@ -6,7 +6,7 @@ import { BLOCK_ROWS, emptySignature, hashText, NAME_AREA, OTHER_AREA, SEGMENT_RO
 
 import { readCounters, setCounters } from '../counters';
 import type { NodeDocument } from '../schema/documents';
-import { IN_LIST } from '../sqlite/connection';
+import { IN_LIST, RECORDS } from '../sqlite/connection';
 import { DOCUMENTS_PER_STEP, type Change } from '../sqlite/pendingWrites';
 import type { Transaction } from '../transaction';
 import { storeSignature } from './signatureTable';
@@ -83,7 +83,7 @@ export async function updateTextIndex(tx: Transaction, changes: Change<NodeDocum
     }
     tx.run([
       `INSERT INTO text_rows
-       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5 FROM json_each(?)`,
+       SELECT fields ->> 0, fields ->> 1, fields ->> 2, fields ->> 3, fields ->> 4, fields ->> 5 FROM ${RECORDS}`,
       [JSON.stringify(rows.slice(-some.length))],
     ]);
     await tx.pace();

@@ -8,6 +8,12 @@ export type Reader = Pick<Connection, 'all' | 'column'>;
 /** Matches any value of a list that is passed as one JSON parameter, since each call is a trip to another thread. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
+/**
+ * The records of a list that is passed as one JSON parameter: each as text in `value`, and parsed in `fields`. The
+ * OFFSET keeps SQLite from flattening this subquery, after which it would parse a record again for each field.
+ */
+export const RECORDS = '(SELECT value, jsonb(value) AS fields FROM json_each(?) LIMIT -1 OFFSET 0)';
+
 /** Takes turns on the one connection, so that a read never lands inside another caller's transaction. */
 export class Connection {
   private readonly queue = createSerial();
@@ -27,14 +33,25 @@ export class Connection {
     return (await this.all<[Value]>(sql, params)).map(([value]) => value);
   }
 
-  /** Runs all the statements or none. `announce` runs after the commit, before anyone else can read. */
-  commit(statements: Statement[], announce?: () => void): Promise<void> {
+  /**
+   * Runs all the statements or none. `announce` runs after the commit, before anyone else can read. Each statement is
+   * asked for while SQLite's thread works on the one before, so whatever makes them must not use this connection.
+   */
+  commit(statements: Iterable<Statement> | AsyncIterable<Statement>, announce?: () => void): Promise<void> {
     return this.inTurn(async () => {
+      let running: Promise<void> | undefined;
       try {
-        await this.driver.run('BEGIN IMMEDIATE', []);
-        for (const [sql, params = []] of statements) await this.driver.run(sql, params);
+        for await (const [sql, params = []] of statements) {
+          await (running ?? this.driver.run('BEGIN IMMEDIATE', []));
+          running = this.driver.run(sql, params);
+          // It may fail before the loop is back to await it.
+          running.catch(() => undefined);
+        }
+        if (!running) return;
+        await running;
         await this.driver.run('COMMIT', []);
       } catch (error) {
+        await running?.catch(() => undefined);
         // After a full disk SQLite has rolled back already, and refuses to do so again.
         await this.driver.exec('ROLLBACK').catch(() => undefined);
         throw error;

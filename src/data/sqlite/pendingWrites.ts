@@ -67,8 +67,7 @@ export class PendingWrites<Doc extends { id: string }> {
     return Array.from(this.written, ([id, after]) => ({ before: this.stored.get(id) ?? null, after }));
   }
 
-  async plans(validate: (document: Doc) => void): Promise<WritePlan[]> {
-    const plans: WritePlan[] = [];
+  async *plans(validate: (document: Doc) => void): AsyncGenerator<WritePlan> {
     const meta = { lwt: now() };
     for (const some of chunks([...this.written.keys()], DOCUMENTS_PER_STEP)) {
       const rows: BulkWriteRow<Doc>[] = [];
@@ -86,8 +85,7 @@ export class PendingWrites<Doc extends { id: string }> {
         await this.pace();
       }
       const stored = rows.flatMap((row) => row.previous ?? []);
-      plans.push(this.instance.plan(rows, stored, 'transaction', { erase: true }));
+      yield this.instance.plan(rows, stored, 'transaction', { erase: true });
     }
-    return plans;
   }
 }

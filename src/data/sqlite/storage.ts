@@ -2,7 +2,7 @@ import { RXDB_VERSION, type RxStorage, type RxStorageInstanceCreationParams } fr
 
 import { createSerial } from '@/core/serial';
 
-import type { Connection } from './connection';
+import type { Connection, Statement } from './connection';
 import { SqliteStorageInstance, type WritePlan } from './storageInstance';
 
 /** An RxStorage over one SQLite connection. Unlike RxDB's own, it can commit to several collections at once. */
@@ -31,11 +31,17 @@ export class SqliteStorage implements RxStorage<object, object> {
    * No other write runs while `prepare` does, so what it reads stays true. Its plans commit in one SQLite transaction,
    * and only then do their events go out.
    */
-  transaction(prepare: () => Promise<WritePlan[]>): Promise<void> {
+  transaction(prepare: () => Promise<Iterable<WritePlan> | AsyncIterable<WritePlan>>): Promise<void> {
     return this.writers(async () => {
       const plans = await prepare();
-      const statements = plans.flatMap((plan) => plan.statements);
-      if (statements.length > 0) await this.sql.commit(statements, () => plans.forEach((plan) => plan.announce()));
+      const announcements: (() => void)[] = [];
+      async function* statements(): AsyncGenerator<Statement> {
+        for await (const plan of plans) {
+          announcements.push(plan.announce);
+          yield* plan.statements;
+        }
+      }
+      await this.sql.commit(statements(), () => announcements.forEach((announce) => announce()));
     });
   }
 

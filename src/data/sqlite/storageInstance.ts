@@ -31,7 +31,7 @@ type Events<Doc> = EventBulk<RxStorageChangeEvent<RxDocumentData<Doc>>, RxStorag
 /** Writes that are ready to commit, alone or with those of other collections. */
 export interface WritePlan {
   statements: Statement[];
-  announce(): void;
+  announce: () => void;
 }
 
 /** One RxDB collection in one SQLite table. */
@@ -59,7 +59,7 @@ export class SqliteStorageInstance<Doc> implements RxStorageInstance<Doc, object
     return this.writers(async () => {
       const ids = rows.map(({ document }) => this.idOf(document));
       const { statements, announce, errors } = this.plan(rows, await this.findDocumentsById(ids, true), context);
-      if (statements.length > 0) await this.sql.commit(statements, announce);
+      await this.sql.commit(statements, announce);
       return { error: errors };
     });
   }

@@ -1,6 +1,6 @@
 import { INTERNAL_STORAGE_NAME, type RxJsonSchema } from 'rxdb/plugins/core';
 
-import { IN_LIST, type Statement } from './connection';
+import { IN_LIST, RECORDS, type Statement } from './connection';
 
 type Schema = Pick<RxJsonSchema<Record<string, unknown>>, 'primaryKey' | 'properties' | 'required' | 'indexes'>;
 
@@ -49,9 +49,9 @@ export class Table {
 
   write(verb: 'INSERT' | 'REPLACE', documents: object[]): Statement {
     const fields = [...this.fields, '_deleted'];
-    const values = fields.map((field) => `value ->> '$.${field}'`).join(', ');
+    const values = fields.map((field) => `fields ->> '$.${field}'`).join(', ');
     return [
-      `${verb} INTO "${this.name}" (${quoted(fields)}, data) SELECT ${values}, value FROM json_each(?)`,
+      `${verb} INTO "${this.name}" (${quoted(fields)}, data) SELECT ${values}, value FROM ${RECORDS}`,
       [JSON.stringify(documents)],
     ];
   }
