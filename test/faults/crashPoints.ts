@@ -74,7 +74,12 @@ function sabotage(disk: Disk, fault: Fault, failAt: number) {
   return { options, state, arm };
 }
 
-async function tryScenario(start: Disk, scenario: Scenario, onLoss: (loss: string) => void): Promise<number> {
+async function tryScenario(
+  start: Disk,
+  scenario: Scenario,
+  long: boolean,
+  onLoss: (loss: string) => void,
+): Promise<number> {
   const freshDisk = () => copyDisk(start, `${start.path}.trial`);
   const clean = sabotage(freshDisk(), 'kill', Infinity);
   const { before, after, writes } = await withStore(clean.options, async (store) => {
@@ -117,12 +122,15 @@ async function tryScenario(start: Disk, scenario: Scenario, onLoss: (loss: strin
     });
   }
 
-  for (const fault of ['kill', 'full disk'] as const) {
-    for (let failAt = 0; failAt < writes; failAt++) {
-      await tryPoint(fault, failAt).catch((error) => onLoss(`${fault} at write ${failAt}: ${error.message}`));
-    }
+  const points = Array.from({ length: writes }, (_, failAt) => failAt);
+  const trials: [Fault, number][] = [
+    ...points.map((failAt) => ['kill', failAt]),
+    ...points.filter((failAt) => long || failAt % 4 === 0).map((failAt) => ['full disk', failAt]),
+  ];
+  for (const [fault, failAt] of trials) {
+    await tryPoint(fault, failAt).catch((error) => onLoss(`${fault} at write ${failAt}: ${error.message}`));
   }
-  return 2 * writes;
+  return trials.length;
 }
 
 /** A kill during the very first start must leave a database that opens. */
@@ -148,7 +156,7 @@ export function tryCrashPoints({ long }: { long: boolean }): Promise<Outcome> {
     let tried = long ? await tryFirstStart(folder, (loss) => losses.push(loss)) : 0;
     for (const [name, scenario] of Object.entries(SCENARIOS)) {
       if (long || !scenario.long)
-        tried += await tryScenario(start, scenario, (loss) => losses.push(`${name}, ${loss}`));
+        tried += await tryScenario(start, scenario, long, (loss) => losses.push(`${name}, ${loss}`));
     }
     return { tried, losses };
   });
