@@ -61,7 +61,7 @@ export function ImportScreen(): ReactElement {
     </View>
   );
   return (
-    <Screen scroll header={header} footer={footer}>
+    <Screen key={preview.file.name} scroll header={header} footer={footer}>
       <FileSummary pending={pending} />
       <PreviewSection nodes={preview.nodes} />
       {preview.sheet && <ColumnsSection sheet={preview.sheet} onMeaning={setMeaning} onHasHeader={setHasHeader} />}

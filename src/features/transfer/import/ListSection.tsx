@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { formatNumber } from '@/ui/format';
 import { Row, Section } from '@/ui/Section';
@@ -24,7 +25,12 @@ export function ListSection<T>({ title, entries, row }: Props<T>): ReactElement 
     <Section title={title}>
       {shown.map(row)}
       {hidden > 0 && (
-        <Row leads label={t`Show more`} value={formatNumber(hidden)} onPress={() => setLimit(limit + MORE_ROWS)} />
+        <Row
+          glyph={ChevronDown}
+          label={t`Show more`}
+          value={formatNumber(hidden)}
+          onPress={() => setLimit(limit + MORE_ROWS)}
+        />
       )}
     </Section>
   );

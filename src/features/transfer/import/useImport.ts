@@ -10,8 +10,7 @@ import type { TaskOptions } from '@/core/task';
 import { pickFiles } from '@/platform/documents';
 import { say, showDone } from '@/ui/feedback';
 import { withProgress } from '@/ui/withProgress';
-import { groupAddress } from '../../app/addresses';
-import { useSettings, useStore } from '../../app/services';
+import { useStore } from '../../app/services';
 import { describeCounts } from '../../nodes/summaries';
 import { type Jobs, loadJobs } from '../loadJobs';
 
@@ -34,7 +33,6 @@ interface ImportFlow {
 
 export function useImport(): ImportFlow {
   const store = useStore();
-  const { rootId } = useSettings();
   const [pending, setPending] = useState<PendingImport | null>(null);
   const [refusal, setRefusal] = useState<string | null>(null);
 
@@ -70,10 +68,10 @@ export function useImport(): ImportFlow {
 
   async function finish(groupName: string | null): Promise<void> {
     if (!pending) return;
-    const { added, topIds, undo } = await withProgress(t`Importing…`, async (options) =>
+    const { added, undo } = await withProgress(t`Importing…`, async (options) =>
       (await loadJobs()).importPlan(store, pending.preview, { groupName }, options),
     );
-    router.dismissTo(groupAddress(rootId, rootId, topIds[0]));
+    router.dismissTo('/');
     const counts = describeCounts(added.items > 0 ? 0 : added.groups, added.items);
     showDone(t`Imported ${counts}`, undo);
   }
