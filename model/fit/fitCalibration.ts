@@ -5,7 +5,7 @@ import type { Ranking } from '../figures';
 import { FOLDS, type Trial } from './trials';
 
 /** The share of queries that may list a wrong item. The promises are 5%, 20% and 50%: the rest is for other photos. */
-const FALSE_RATES = { strict: 0.022, standard: 0.13, loose: 0.35 };
+const FALSE_RATES = { strict: 0.009, standard: 0.14, loose: 0.38 };
 
 /** The candidates after these are too easy to teach anything. */
 const HARDEST = 16;

@@ -1,5 +1,5 @@
 import { INT8_SCALE, VECTOR_LENGTH } from '@/core/photo/v2/sizes';
-import { Graph } from '../onnx';
+import { Graph, type Value } from '../onnx';
 
 /**
  * In: `table` [rows, 640], int8; `queries` [640, views].
@@ -16,17 +16,18 @@ export function scanGraph(): Graph {
 /**
  * In: `query` [n, length] and `saved` [m, length], unit vectors as int8.
  * Out: `partners` [n], each query row's nearest saved row; `queryBest` [n] and `savedBest` [m], the highest cosines.
- * The sums are of whole numbers and so exact, which makes the result the same on every platform.
+ * Unsigned bytes multiply exactly on every platform, and in WebAssembly nearly twice as fast as floats.
  */
 export function nearestGraph(): Graph {
   const g = new Graph();
-  const [query, saved] = ['query', 'saved'].map((name) =>
-    g.cast(g.input(name, 'int8', [name + 'Rows', 'length']), 'float'),
-  );
-  const products = g.op('Gemm', [query, saved], { transB: 1 });
+  const unsigned = (name: string) =>
+    g.cast(g.add(g.cast(g.input(name, 'int8', [`${name}Rows`, 'length']), 'float'), 128), 'uint8');
+  const zero = g.cast(g.floats([128], []), 'uint8');
+  const products = g.op('MatMulInteger', [unsigned('query'), g.transpose(unsigned('saved'), [1, 0]), zero, zero]);
+  const cosines = (values: Value) => g.div(g.cast(values, 'float'), INT8_SCALE ** 2);
   const partners = g.op('ArgMax', [products], { axis: 1 });
   g.output('partners', partners, 'int32');
-  g.output('queryBest', g.div(g.op('GatherElements', [products, partners], { axis: 1 }), INT8_SCALE ** 2));
-  g.output('savedBest', g.div(g.op('ReduceMax', [products, [0]]), INT8_SCALE ** 2));
+  g.output('queryBest', cosines(g.op('GatherElements', [products, partners], { axis: 1 })));
+  g.output('savedBest', cosines(g.op('ReduceMax', [products, [0]])));
   return g;
 }

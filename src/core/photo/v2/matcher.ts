@@ -1,6 +1,6 @@
 import type { OpenGraph } from '../../ports/inference';
-import { createPacer } from '../../task';
-import type { Matcher, PhotoMatch } from '../matcher';
+import { createPacer, stopIfCancelled } from '../../task';
+import type { Candidates, Matcher, PhotoMatch } from '../matcher';
 import { bestItems, MAX_RESULTS, shortlist } from '../ranking';
 import { VectorTable } from '../vectorTable';
 import { packDetail, unpackDetail } from './detail';
@@ -14,7 +14,7 @@ import { QUERY_VIEWS, SAVED_VIEWS } from './views';
 
 /** Items with several photos may bring more candidates than there are results, up to this many. */
 const MOST_CANDIDATES = 70;
-const DETAILS_PER_READ = 25;
+const DETAILS_PER_READ = 10;
 
 /** Progress is in hundredths: the encoder's passes take this many, and the comparisons the rest. */
 const ENCODING = 70;
@@ -23,6 +23,22 @@ const ENCODING = 70;
 function thinned(listed: PhotoMatch[]): PhotoMatch[] {
   const firsts = bestItems(listed);
   return [...firsts, ...listed.filter((match) => !firsts.includes(match))].slice(0, MOST_CANDIDATES);
+}
+
+/** Asks for every batch at once, so that the database reads while the first ones are compared. */
+function withDetails(
+  listed: PhotoMatch[],
+  candidates: Candidates,
+): Promise<(PhotoMatch & { detail: Uint8Array | null })[]>[] {
+  return Array.from({ length: Math.ceil(listed.length / DETAILS_PER_READ) }, (_, index) => {
+    const batch = listed.slice(index * DETAILS_PER_READ, (index + 1) * DETAILS_PER_READ);
+    const read = candidates
+      .detailsOf(batch.map(({ imageId }) => imageId))
+      .then((details) => batch.map((match, i) => ({ ...match, detail: details[i] })));
+    // A search that stops early never awaits the later reads.
+    read.catch(() => undefined);
+    return read;
+  });
 }
 
 /** Version 2. `docs/photo-search.md` describes the method. */
@@ -55,16 +71,15 @@ export async function createLearnedMatcher(open: OpenGraph): Promise<Matcher> {
         query.clarity > 0 ? thinned(await shortlist(table.imageIds, scores, MAX_RESULTS, candidates, signal)) : [];
 
       const matches: PhotoMatch[] = [];
-      for (let start = 0; start < listed.length; start += DETAILS_PER_READ) {
-        const batch = listed.slice(start, start + DETAILS_PER_READ);
-        const details = await candidates.detailsOf(batch.map(({ imageId }) => imageId));
-        for (const [index, detail] of details.entries()) {
-          await advance(ENCODING + ((100 - ENCODING) * (start + index)) / listed.length);
+      for (const batch of withDetails(listed, candidates)) {
+        for (const { detail, ...match } of await batch) {
+          stopIfCancelled(signal);
           const saved = detail && unpackDetail(detail);
-          if (saved) matches.push({ ...batch[index], score: await scorePair(graphs, query, saved) });
+          if (saved) matches.push({ ...match, score: await scorePair(graphs, query, saved) });
         }
+        onProgress?.(Math.round(ENCODING + ((100 - ENCODING) * matches.length) / listed.length), 100);
       }
-      await advance(100);
+      onProgress?.(100, 100);
       return bestItems(matches);
     },
   };
