@@ -1,10 +1,17 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { browserFiles, readPhotoBlob } from './browserFiles';
-import { createObjectUrls } from './objectUrls';
+import { workerOnDemand } from '../workers/startWorker';
+import { browserFiles } from './browserFiles';
+import { createObjectUrls, type UrlSource } from './objectUrls';
 import type { Files } from './types';
 
-const urls = createObjectUrls(readPhotoBlob);
+const inWorker = workerOnDemand<UrlSource>('urls');
+
+const urls = createObjectUrls({
+  open: (name) => inWorker((source) => source.open(name)),
+  // A worker that has died took its URLs with it.
+  revoke: (url) => void inWorker((source) => source.revoke(url)).catch(() => {}),
+});
 
 function useObjectUrl(name: string | null): string | undefined {
   const hold = useCallback((onReady: () => void) => (name ? urls.hold(name, onReady) : () => {}), [name]);

@@ -2,10 +2,11 @@ import { resolveObjectURL } from 'node:buffer';
 import { createObjectUrls } from './objectUrls';
 
 const settle = () => new Promise((resolve) => setTimeout(resolve));
-const tenBytes = async () => new Blob([new Uint8Array(10)]);
+const tenBytes = async () => ({ url: URL.createObjectURL(new Blob([new Uint8Array(10)])), bytes: 10 });
+const sourceOf = (open) => ({ open, revoke: (url) => URL.revokeObjectURL(url) });
 
 it('keeps what is on screen and the last few, and revokes the rest, however far a list scrolls', async () => {
-  const urls = createObjectUrls(tenBytes, 30);
+  const urls = createObjectUrls(sourceOf(tenBytes), 30);
   urls.hold('header', () => {});
   const made = [];
   for (let row = 0; row < 20; row++) {
@@ -18,9 +19,9 @@ it('keeps what is on screen and the last few, and revokes the rest, however far 
   expect(resolveObjectURL(urls.get('header'))).toBeDefined();
 });
 
-it('reads a file once for all who show it, and makes no URL for a row that has scrolled past', async () => {
+it('reads a file once for all who show it, and keeps no URL for a row that has scrolled past', async () => {
   const read = jest.fn(tenBytes);
-  const urls = createObjectUrls(read);
+  const urls = createObjectUrls(sourceOf(read));
   const viewers = [jest.fn(), jest.fn()];
   for (const viewer of viewers) urls.hold('shared', viewer);
   urls.hold('passed', () => {})();
@@ -28,10 +29,11 @@ it('reads a file once for all who show it, and makes no URL for a row that has s
   expect(read.mock.calls).toEqual([['shared'], ['passed']]);
   for (const viewer of viewers) expect(viewer).toHaveBeenCalledTimes(1);
   expect(urls.get('passed')).toBeUndefined();
+  expect(resolveObjectURL((await read.mock.results[1].value).url)).toBeUndefined();
 });
 
 it('tries an unreadable file again when it is next shown', async () => {
-  const urls = createObjectUrls(jest.fn(tenBytes).mockRejectedValueOnce(new Error('absent')));
+  const urls = createObjectUrls(sourceOf(jest.fn(tenBytes).mockRejectedValueOnce(new Error('absent'))));
   const release = urls.hold('photo', () => {});
   await settle();
   expect(urls.get('photo')).toBeUndefined();

@@ -7,6 +7,11 @@ interface Entry {
   bytes: number;
 }
 
+export interface UrlSource {
+  open(name: string): Promise<{ url: string; bytes: number }>;
+  revoke(url: string): void;
+}
+
 export interface ObjectUrls {
   get(name: string): string | undefined;
   /** Keeps the file's URL alive until the returned function is called. */
@@ -14,7 +19,7 @@ export interface ObjectUrls {
 }
 
 /** One object URL for each file on screen. Those that nothing shows are revoked, longest unused first. */
-export function createObjectUrls(read: (name: string) => Promise<Blob>, idleLimit: number = IDLE_BYTES): ObjectUrls {
+export function createObjectUrls(source: UrlSource, idleLimit: number = IDLE_BYTES): ObjectUrls {
   const entries = new Map<string, Entry>();
   const idle = new Map<string, Entry>();
   let idleBytes = 0;
@@ -22,11 +27,10 @@ export function createObjectUrls(read: (name: string) => Promise<Blob>, idleLimi
   function load(name: string): Entry {
     const entry: Entry = { viewers: new Set(), bytes: 0 };
     entries.set(name, entry);
-    read(name).then(
-      (blob) => {
-        if (entries.get(name) !== entry) return;
-        entry.url = URL.createObjectURL(blob);
-        entry.bytes = blob.size;
+    source.open(name).then(
+      (opened) => {
+        if (entries.get(name) !== entry) return source.revoke(opened.url);
+        Object.assign(entry, opened);
         for (const notify of entry.viewers) notify();
       },
       // A file that cannot be read keeps its placeholder, and is tried again when it is next shown.
@@ -41,7 +45,7 @@ export function createObjectUrls(read: (name: string) => Promise<Blob>, idleLimi
     idleBytes += entry.bytes;
     for (const [oldName, old] of idle) {
       if (idleBytes <= idleLimit) break;
-      URL.revokeObjectURL(old.url!);
+      source.revoke(old.url!);
       idle.delete(oldName);
       entries.delete(oldName);
       idleBytes -= old.bytes;

@@ -2,7 +2,7 @@ import { type Remote, wrap } from 'comlink';
 
 export interface RunningWorker<Api> {
   /** Rejects, instead of waiting for ever, when the worker dies or is stopped. */
-  call<T>(use: (api: Remote<Api>) => Promise<T>): Promise<T>;
+  call<T>(work: (api: Remote<Api>) => Promise<T>): Promise<T>;
   readonly isStopped: boolean;
   stop(): void;
 }
@@ -23,11 +23,11 @@ export function startWorker<Api>(name: string): RunningWorker<Api> {
   worker.onerror = stop;
 
   return {
-    call: (use) =>
+    call: (work) =>
       new Promise((resolve, reject) => {
         if (isStopped) return reject(stopped());
         waiting.add(reject);
-        void use(api)
+        void work(api)
           .then(resolve, reject)
           .finally(() => waiting.delete(reject));
       }),
@@ -35,5 +35,14 @@ export function startWorker<Api>(name: string): RunningWorker<Api> {
       return isStopped;
     },
     stop,
+  };
+}
+
+/** Calls a worker that keeps no state of note: it starts at the first call, and again if it has died. */
+export function workerOnDemand<Api>(name: string): RunningWorker<Api>['call'] {
+  let worker: RunningWorker<Api> | undefined;
+  return (work) => {
+    if (!worker || worker.isStopped) worker = startWorker<Api>(name);
+    return worker.call(work);
   };
 }
