@@ -16,12 +16,11 @@ async function withRegister<T>(work: (register: SQLiteDatabase, current: number)
   }
 }
 
-/** Makes the next or the previous database the current one. One that was tried and left is used again. */
-export function stepDatabase(step: 1 | -1): Promise<void> {
-  return withRegister((register, current) => register.execAsync(`PRAGMA user_version = ${current + step}`));
+export function makeNextCurrent(): Promise<void> {
+  return withRegister((register, current) => register.execAsync(`PRAGMA user_version = ${current + 1}`));
 }
 
-export async function openSqlite(which: 'current' | 'next' = 'current'): Promise<SqlDriver> {
+export async function openSqlite(which: 'current' | 'next'): Promise<SqlDriver> {
   const step = which === 'next' ? 1 : 0;
   const database = await withRegister((_, current) => openDatabaseAsync(`collection-${current + step}.db`, OPTIONS));
   // The app has a fixed set of statements, and preparing one costs a trip to another thread.

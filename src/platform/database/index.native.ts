@@ -1,17 +1,12 @@
-import { openSqlite, stepDatabase } from './expoSqlite';
+import { makeNextCurrent, openSqlite } from './expoSqlite';
 import type { Database } from './types';
 
 export const openDatabase: Database['openDatabase'] = () => openSqlite('current');
 
 export const replaceDatabase: Database['replaceDatabase'] = async (fill) => {
   const result = await fill(await openSqlite('next'));
-  await stepDatabase(1);
+  await makeNextCurrent();
   return result;
-};
-
-export const setDatabaseAside: Database['setDatabaseAside'] = async () => {
-  await stepDatabase(1);
-  return () => stepDatabase(-1);
 };
 
 // A phone runs one copy of the app, so nobody else can hold the database.

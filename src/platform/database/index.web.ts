@@ -1,7 +1,7 @@
 import { DatabaseBusy, type SqlDriver } from '@/core/ports/sql';
 import { explainStorageError } from '@/core/storageErrors';
 
-import { openSqlite, stepDatabase } from './expoSqlite';
+import { makeNextCurrent, openSqlite } from './expoSqlite';
 import { acquireLock, onAskedToLetGo, releaseLock, takeOverLock } from './tabLock';
 import type { Database } from './types';
 
@@ -37,18 +37,9 @@ export const openDatabase: Database['openDatabase'] = () => openWithLock('curren
 
 export const replaceDatabase: Database['replaceDatabase'] = async (fill) => {
   const result = await fill(await openWithLock('next'));
-  await stepWithLock(1);
-  return result;
-};
-
-async function stepWithLock(step: 1 | -1): Promise<void> {
   await acquireLock();
-  await onceFilesAreFree(() => stepDatabase(step)).finally(releaseLock);
-}
-
-export const setDatabaseAside: Database['setDatabaseAside'] = async () => {
-  await stepWithLock(1);
-  return () => stepWithLock(-1);
+  await onceFilesAreFree(makeNextCurrent).finally(releaseLock);
+  return result;
 };
 
 export const takeOverDatabase: Database['takeOverDatabase'] = takeOverLock;

@@ -12,9 +12,4 @@ export interface Database {
    * succeeded. A failure or a kill before that changes nothing. The damaged file and its photos are kept.
    */
   replaceDatabase<T>(fill: (sql: SqlDriver) => Promise<T>): Promise<T>;
-  /**
-   * Keeps a damaged database and its photos as they are. The next one opened is new and empty. Resolves to a function
-   * that makes the damaged one current again. No database may be open during either.
-   */
-  setDatabaseAside(): Promise<() => Promise<void>>;
 }
