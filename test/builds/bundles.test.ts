@@ -38,13 +38,13 @@ function globalsIn(filename) {
 }
 
 describe('the release bundles', () => {
-  const out = scratchFolder();
-  beforeAll(
-    () => run(ROOT, 'expo', ['export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', out]),
-    15 * MINUTES,
-  );
+  const folders = { ios: scratchFolder(), android: scratchFolder() };
+  // A process each: one export does most of its work on a single core.
+  const exportTo = ([platform, out]) =>
+    run(ROOT, 'expo', ['export', '-p', platform, '--source-maps', '--output-dir', out]);
+  beforeAll(() => Promise.all(Object.entries(folders).map(exportTo)), 15 * MINUTES);
 
-  describe.each(['ios', 'android'])('%s', (platform) => {
+  describe.each(Object.entries(folders))('%s', (platform, out) => {
     const metadata = () => JSON.parse(read(out, 'metadata.json')).fileMetadata[platform];
     let sources;
     beforeAll(() => void (sources = JSON.parse(read(out, `${metadata().bundle}.map`)).sources));

@@ -42,5 +42,19 @@ module.exports = class PhoneEnvironment extends TestEnvironment {
     // The stand-ins play native code, so their libraries run outside the stripped engine, and share its byte types.
     this.global.requireOnHost = require;
     for (const name of BYTES) this.global[name] = globalThis[name];
+
+    this.timers = [];
+    for (const name of ['setTimeout', 'setInterval']) {
+      this.global[name] = (...args) => {
+        this.timers.push(globalThis[name](...args));
+        return this.timers.at(-1);
+      };
+    }
+  }
+
+  /** Ends the app as a phone does, with its toasts' and its background work's timers. */
+  teardown() {
+    this.timers.forEach(clearTimeout);
+    return super.teardown();
   }
 };

@@ -60,13 +60,17 @@ const failureOf = (work) =>
   );
 
 it('does not load the SDK without a DSN', async () => {
-  await startMonitoring('');
+  delete process.env.EXPO_PUBLIC_SENTRY_DSN;
+  await startMonitoring();
   captureException(new Error());
   expect(globalThis.__SENTRY__).toBeUndefined();
 });
 
 describe('with a DSN', () => {
-  beforeAll(() => startMonitoring(`http://key@127.0.0.1:${server.address().port}/1`));
+  beforeAll(() => {
+    process.env.EXPO_PUBLIC_SENTRY_DSN = `http://key@127.0.0.1:${server.address().port}/1`;
+    return startMonitoring();
+  });
   afterEach(() => {
     for (const { whole } of requests) {
       expect(whole.toLowerCase()).not.toContain(MARKER.toLowerCase());

@@ -2,11 +2,13 @@ import type { Reporter } from './sentry';
 
 let reporter: Promise<Reporter | null> | null = null;
 
-/** Without a DSN the SDK is never loaded. Never rejects, and nothing needs to wait for it. */
-export async function startMonitoring(dsn: string | undefined = process.env.EXPO_PUBLIC_SENTRY_DSN): Promise<void> {
-  if (!dsn) return;
-  reporter = import('./sentry').then(({ startSentry }) => startSentry(dsn)).catch(() => null);
-  await reporter;
+/** Never rejects, and nothing needs to wait for it. */
+export async function startMonitoring(): Promise<void> {
+  // In this form the bundler sees the condition, and leaves the SDK out of a build that has no DSN.
+  if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
+    reporter = import('./sentry').then(({ startSentry }) => startSentry()).catch(() => null);
+    await reporter;
+  }
 }
 
 /** Reports the error's kind and place. Its message never leaves the device. */

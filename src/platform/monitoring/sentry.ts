@@ -12,9 +12,9 @@ export interface Reporter {
 /** Those that catch crashes and locate them. The rest record touches, requests, logs and addresses. */
 const INTEGRATIONS = ['ReactNativeErrorHandlers', 'GlobalHandlers', 'RewriteFrames', 'DebugMeta'];
 
-export function startSentry(dsn: string): Reporter {
+export function startSentry(): Reporter {
   Sentry.init({
-    dsn,
+    dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
     release: `favorites@${Constants.expoConfig?.version}`,
     initialScope: { tags: { os: Platform.OS } },
     sendDefaultPii: false,
