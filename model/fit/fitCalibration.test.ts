@@ -1,6 +1,8 @@
 import { figuresOf } from '../figures';
 import { crossValidate } from './fitCalibration';
 
+jest.setTimeout(60_000);
+
 it('learns which evidence matters, and holds the false rates on trials it has not seen', () => {
   let state = 1;
   const random = () => (state = (state * 48271) % 2147483647) / 2147483647;

@@ -1,7 +1,9 @@
-/** @jest-environment ./model/jestEnvironment.js */
+/** @jest-environment ./test/inferenceEnvironment.js */
 import * as fc from 'fast-check';
 import { openSession } from '../runtime';
 import { nearestGraph } from './matching';
+
+jest.mock('onnxruntime-node', () => globalThis.onnxRuntimeOnHost);
 
 it('finds the same nearest rows as plain arithmetic, also at the ends of int8', async () => {
   const session = await openSession(nearestGraph().encode());

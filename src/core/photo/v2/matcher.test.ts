@@ -1,4 +1,4 @@
-/** @jest-environment ./model/jestEnvironment.js */
+/** @jest-environment ./test/inferenceEnvironment.js */
 import sharp from 'sharp';
 import { Library } from '../../../../model/library';
 import { loadPhoto } from '../../../../model/photos';
@@ -10,6 +10,7 @@ import { THRESHOLDS } from '../sensitivity';
 import { packDetail, unpackDetail } from './detail';
 import { createLearnedMatcher } from './matcher';
 
+jest.mock('onnxruntime-node', () => globalThis.onnxRuntimeOnHost);
 jest.setTimeout(120_000);
 
 const sessions = {};
