@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { alter, drawPicture, type Picture } from './support/pictures';
 import { expect, test } from './support/test';
+import { withoutModel } from './support/withoutModel';
 
 const pictures = (count: number) => Promise.all(Array.from({ length: count }, (_, seed) => drawPicture(seed)));
 
@@ -20,6 +21,8 @@ function hand(page: Page, way: 'paste' | 'drop', content: string | Picture[]) {
     { way, text: typeof content === 'string' ? content : '', files },
   );
 }
+
+test.beforeEach(({ page }) => withoutModel(page));
 
 test('a pasted link fills in an editor for the last group used, and a dropped photo joins it', async ({
   app,

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, useSyncExternalStore, type ReactElement } from 'react';
@@ -28,11 +29,13 @@ import { useLeaving } from './useLeaving';
 interface Props {
   session: DraftSession;
   isNew: boolean;
+  /** A saved item opened with changes from an earlier visit, which must not pass for the item itself. */
+  resumed: boolean;
   /** The group that going back leads to, when that is known. */
   openedFrom?: string;
 }
 
-export function Editor({ session, isNew, openedFrom }: Props): ReactElement {
+export function Editor({ session, isNew, resumed, openedFrom }: Props): ReactElement {
   const { t } = useLingui();
   const store = useStore();
   const { rootId } = useSettings();
@@ -86,6 +89,12 @@ export function Editor({ session, isNew, openedFrom }: Props): ReactElement {
     <Screen header={header}>
       <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...scrollProps}>
         <View ref={content} aria-busy={closing} style={[styles.form, closing && styles.closing]}>
+          {resumed && (
+            <Notice
+              glyph={PencilLine}
+              message={t`These are your unsaved changes from earlier. Cancel returns to the saved item.`}
+            />
+          )}
           <PhotoSection session={session} state={state} onGiveTo={isNew ? giveTo : undefined} />
           <TextFields
             ref={fields}

@@ -20,7 +20,7 @@ async function openSession(
   store: Store,
   id: string,
   groupId: string | undefined,
-): Promise<{ session: DraftSession; isNew: boolean } | null> {
+): Promise<{ session: DraftSession; isNew: boolean; resumed: boolean } | null> {
   const [node, kept] = await Promise.all([getNode(store, id), getDraft(store, id)]);
   const wanted = node?.parentId ?? kept?.parentId ?? groupId;
   if (!wanted || node?.type === 'group') return null;
@@ -34,7 +34,7 @@ async function openSession(
   };
   const session = new DraftSession(storage, saved, { ...(kept ?? saved), parentId });
   session.addPhotos(takeArrivingPhotos(id));
-  return { session, isNew: !node };
+  return { session, isNew: !node, resumed: !!node && !!kept };
 }
 
 export function EditorScreen(): ReactElement {
