@@ -1,6 +1,6 @@
 import { Image, type ImageStyle } from 'expo-image';
 import type { ReactElement } from 'react';
-import type { StyleProp } from 'react-native';
+import { View, type StyleProp } from 'react-native';
 import { usePhotoUri } from '@/platform/files';
 
 interface Props {
@@ -17,10 +17,12 @@ interface Props {
 
 export function Photo({ file, label = '', fit = 'cover', blur, sharp, style }: Props): ReactElement {
   const uri = usePhotoUri(file);
+  // In a browser, drawing an Image a second time measures the page.
+  if (!uri) return <View style={style} />;
   // No disk cache: a purged photo must leave no copy behind.
   return (
     <Image
-      source={uri ? { uri } : null}
+      source={{ uri }}
       alt={label}
       accessibilityLabel={label}
       contentFit={fit}

@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { combineLatest, of } from 'rxjs';
+import { BehaviorSubject, combineLatest, map, of, switchMap, type Observable } from 'rxjs';
 import type { TreeNode } from '@/core/records';
 import { watchChildren } from '@/data/queries';
+import type { Store } from '@/data/store';
 import { useStore } from '@/features/app/services';
 import { showError } from '@/ui/feedback';
 
@@ -16,29 +17,49 @@ export interface Children {
   show: (first: number, last: number) => void;
 }
 
-/** A live window on a group's children, whose cost does not depend on the size of the group. */
-export function useChildren(groupId: string, groupCount: number, startAt: number = 0): Children {
-  const store = useStore();
-  const [pages, setPages] = useState(() => pagesAround(startAt, startAt + PAGE / 4));
-  const [rows, setRows] = useState<{ groupId: string; start: number; nodes: TreeNode[] }>();
+interface Pages {
+  first: number;
+  last: number;
+}
+
+interface Rows {
+  groupId: string;
+  start: number;
+  nodes: TreeNode[];
+}
+
+function watchRows(store: Store, groupId: string, groupCount: number, pages: Pages): Observable<Rows> {
   const [start, end] = [pages.first * PAGE, (pages.last + 1) * PAGE];
   const firstItem = Math.min(Math.max(groupCount, start), end);
-  const itemOffset = Math.max(0, firstItem - groupCount);
+  const watch = (type: TreeNode['type'], offset: number, limit: number) =>
+    limit > 0 ? watchChildren(store, groupId, type, { offset, limit }) : of([]);
+  return combineLatest([
+    watch('group', start, firstItem - start),
+    watch('item', Math.max(0, firstItem - groupCount), end - firstItem),
+  ]).pipe(map((both) => ({ groupId, start, nodes: both.flat() })));
+}
+
+/** A live window on a group's children, which reads only the rows near the screen. */
+export function useChildren(groupId: string, groupCount: number, startAt: number = 0): Children {
+  const store = useStore();
+  // Not React's state, because there is nothing new to draw until the rows have come.
+  const [pages$] = useState(() => new BehaviorSubject(pagesAround(startAt, startAt + PAGE / 4)));
+  const [rows, setRows] = useState<Rows>();
 
   useEffect(() => {
-    const watch = (type: TreeNode['type'], offset: number, limit: number) =>
-      limit > 0 ? watchChildren(store, groupId, type, { offset, limit }) : of([]);
-    const subscription = combineLatest([
-      watch('group', start, firstItem - start),
-      watch('item', itemOffset, end - firstItem),
-    ]).subscribe({ next: (both) => setRows({ groupId, start, nodes: both.flat() }), error: showError });
+    const subscription = pages$
+      .pipe(switchMap((pages) => watchRows(store, groupId, groupCount, pages)))
+      .subscribe({ next: setRows, error: showError });
     return () => subscription.unsubscribe();
-  }, [store, groupId, start, end, firstItem, itemOffset]);
+  }, [store, groupId, groupCount, pages$]);
 
-  const show = useCallback((first: number, last: number) => {
-    const wanted = pagesAround(first, last);
-    setPages((held) => (held.first <= wanted.first && wanted.last <= held.last ? held : wanted));
-  }, []);
+  const show = useCallback(
+    (first: number, last: number) => {
+      const [held, wanted] = [pages$.value, pagesAround(first, last)];
+      if (wanted.first < held.first || wanted.last > held.last) pages$.next(wanted);
+    },
+    [pages$],
+  );
 
   return useMemo(() => {
     const current = rows?.groupId === groupId ? rows : undefined;
@@ -46,6 +67,6 @@ export function useChildren(groupId: string, groupCount: number, startAt: number
   }, [rows, groupId, show]);
 }
 
-function pagesAround(first: number, last: number): { first: number; last: number } {
+function pagesAround(first: number, last: number): Pages {
   return { first: Math.max(0, Math.floor((first - PAGE / 2) / PAGE)), last: Math.floor((last + PAGE / 2) / PAGE) };
 }

@@ -24,6 +24,8 @@ export type LineProps = Pick<
   | 'initialScrollIndex'
   | 'initialNumToRender'
   | 'windowSize'
+  | 'maxToRenderPerBatch'
+  | 'updateCellsBatchingPeriod'
   | 'onViewableItemsChanged'
   | 'contentContainerStyle'
 > & { data: undefined[]; ref: RefObject<FlatList<undefined> | null> };
@@ -39,9 +41,11 @@ export function useLines({ count, columns, height, children, reveal }: Options):
     Math.max(0, Math.floor(position / columns) - (columns > 1 ? 1 : 3));
   const [first] = useState({ reveal, line: reveal ? Math.min(lineAbove(reveal), lineCount - 1) : 0 });
 
-  const scrollTo = useStableCallback((request: Reveal) =>
-    ref.current?.scrollToOffset({ offset: lineAbove(request) * height, animated: false }),
-  );
+  const scrollTo = useStableCallback((request: Reveal) => {
+    // Its rows are read while the list scrolls, and not after.
+    children.show(request.position, request.position);
+    ref.current?.scrollToOffset({ offset: lineAbove(request) * height, animated: false });
+  });
   useEffect(() => {
     if (reveal && reveal !== first.reveal) scrollTo(reveal);
   }, [reveal, first, scrollTo]);
@@ -62,6 +66,9 @@ export function useLines({ count, columns, height, children, reveal }: Options):
     initialScrollIndex: first.line,
     initialNumToRender: Math.ceil(800 / height),
     windowSize: 3,
+    // A few cells in every frame. The default, ten lines every 50 ms, takes longer than a frame.
+    maxToRenderPerBatch: columns > 1 ? 1 : 2,
+    updateCellsBatchingPeriod: 0,
     onViewableItemsChanged,
     contentContainerStyle: CONTENT,
   };
