@@ -43,13 +43,15 @@ for (const [name, createPointer] of Object.entries({ mouse, finger })) {
   test(`by ${name}: a drag scrolls at the edge, far past the rows that were drawn`, async ({ app, page }) => {
     const pointer = await createPointer(page);
     await importLinks(app, 'Links', 90);
-    await lift(pointer, app.row('Link 1'));
+    // The list never unmounts its first screenful, so the row comes from further down.
+    await app.row('Link 16').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+    await lift(pointer, app.row('Link 16'));
     await pointer.moveTo({ x: 150, y: 790 });
     await expect(app.row('Link 90')).toBeInViewport({ timeout: 30_000 });
     await pointer.moveTo({ x: 150, y: 780 });
     await pointer.up();
     await expect(app.text('Order changed')).toBeVisible();
-    await expect(app.rows.last()).toContainText(/^Link 1(?!\d)/);
+    await expect(app.rows.last()).toContainText('Link 16');
   });
 }
 

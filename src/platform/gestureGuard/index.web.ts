@@ -12,6 +12,19 @@ document.addEventListener('touchmove', preventWhileActive, { passive: false, cap
 document.addEventListener('contextmenu', preventWhileActive, true);
 document.addEventListener('selectstart', preventWhileActive, true);
 
+// A long list unmounts the lifted row as it scrolls on. The touch's events still go to that row, and no further, and
+// the pointer is captured by nothing.
+let pressed: Element[] = [];
+document.addEventListener('pointerdown', (event) => (pressed = event.composedPath() as Element[]), true);
+document.addEventListener(
+  'touchstart',
+  ({ target }) => target?.addEventListener('touchmove', preventWhileActive, { passive: false }),
+  true,
+);
+document.addEventListener('lostpointercapture', ({ target, pointerId }) => {
+  if (active && target === document) pressed.find((element) => element.isConnected)?.setPointerCapture(pointerId);
+});
+
 // Letting go after a drag or a swipe also clicks the row under the pointer.
 for (const fresh of ['pointerdown', 'keydown']) document.addEventListener(fresh, () => (swallowClick = false), true);
 document.addEventListener(
