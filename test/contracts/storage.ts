@@ -5,9 +5,9 @@ import { keepState, recallState } from '@/platform/session';
 import { fileOf, outcomeOf, textOf, until } from './helpers';
 import type { Contract } from './types';
 
-async function withDatabase(use) {
+async function withDatabase(work) {
   const database = await openDatabase();
-  return use(database).finally(() => database.close());
+  return work(database).finally(() => database.close());
 }
 
 export const storageContracts: Contract[] = [

@@ -19,7 +19,7 @@ jest.mock('react-native-google-mobile-ads', () => ({
     getPurposeConsents: async () => mockGoogle.purposes,
   },
   MobileAds: () => ({ initialize: async () => mockGoogle.calls.push('initialize') }),
-  BannerAd: (props) => require('react').createElement('BannerAd', { ...props, testID: 'admob' }),
+  BannerAd: (props) => jest.requireActual('react').createElement('BannerAd', { ...props, testID: 'admob' }),
   BannerAdSize: { BANNER: 'BANNER' },
 }));
 jest.mock('expo-constants', () => ({

@@ -14,9 +14,9 @@ import { newDraft } from '../store';
 import { phone } from './phone';
 
 /** Opens the phone's own database and files, as the app does. */
-export async function withCollection<T>(use: (store: Store, rootId: string) => Promise<T>) {
+export async function withCollection<T>(work: (store: Store, rootId: string) => Promise<T>) {
   const store = await openStore({ sql: await openDatabase(), files, newId: randomUUID });
-  return use(store, (await getSettings(store)).rootId).finally(() => store.close());
+  return work(store, (await getSettings(store)).rootId).finally(() => store.close());
 }
 
 export async function storePhoto(store: Store, file: SomeFile) {
