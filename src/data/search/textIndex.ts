@@ -52,12 +52,11 @@ async function signSegment(tx: Transaction, segment: number, rows: TextRow[]): P
 /** A row names its node's group, so that a search can pass over hidden rows without reading their nodes. */
 function followMoves(tx: Transaction, changes: Change<NodeDocument>[]): void {
   const moved = changes.filter(({ before, after }) => before && after && before.parentId !== after.parentId);
-  for (const some of chunks(moved, DOCUMENTS_PER_STEP)) {
-    tx.run([
-      'UPDATE text_rows SET parentId = move.value ->> 1 FROM json_each(?) AS move WHERE text_rows.id = move.value ->> 0',
-      [JSON.stringify(some.map(({ before, after }) => [before?.textRow, after?.parentId]))],
-    ]);
-  }
+  if (moved.length === 0) return;
+  tx.run([
+    'UPDATE text_rows SET parentId = move.value ->> 1 FROM json_each(?) AS move WHERE text_rows.id = move.value ->> 0',
+    [JSON.stringify(moved.map(({ before, after }) => [before?.textRow, after?.parentId]))],
+  ]);
 }
 
 /**
@@ -65,8 +64,12 @@ function followMoves(tx: Transaction, changes: Change<NodeDocument>[]): void {
  * that has gone only cause a look at its block.
  */
 export async function updateTextIndex(tx: Transaction, changes: Change<NodeDocument>[]): Promise<void> {
-  followMoves(tx, changes);
-  const rewritten = changes.filter(({ before, after }) => !(before && after && sameText(before, after)));
+  const rewritten: Change<NodeDocument>[] = [];
+  for (const some of chunks(changes, DOCUMENTS_PER_STEP)) {
+    followMoves(tx, some);
+    rewritten.push(...some.filter(({ before, after }) => !(before && after && sameText(before, after))));
+    await tx.pace();
+  }
   const stale = rewritten.flatMap(({ before }) => before?.textRow ?? []);
   if (stale.length > 0) tx.run([`DELETE FROM text_rows WHERE id ${IN_LIST}`, [JSON.stringify(stale)]]);
 

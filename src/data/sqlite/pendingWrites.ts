@@ -36,14 +36,16 @@ export class PendingWrites<Doc extends { id: string }> {
 
   /** In the order of `ids`, without those that are absent. */
   async getAll(ids: string[]): Promise<Doc[]> {
-    const unread = ids.filter((id) => this.peek(id) === undefined);
-    for (const some of chunks(unread, DOCUMENTS_PER_STEP)) {
-      const documents = await this.instance.findDocumentsById(some, false);
-      for (const id of some) this.stored.set(id, null);
+    const found: Doc[] = [];
+    for (const some of chunks(ids, DOCUMENTS_PER_STEP)) {
+      const unread = some.filter((id) => this.peek(id) === undefined);
+      const documents = unread.length > 0 ? await this.instance.findDocumentsById(unread, false) : [];
+      for (const id of unread) this.stored.set(id, null);
       for (const document of documents) this.stored.set(document.id, document);
+      found.push(...some.flatMap((id) => this.peek(id) ?? []));
       await this.pace();
     }
-    return ids.flatMap((id) => this.peek(id) ?? []);
+    return found;
   }
 
   /** The clause sees the committed rows. What it picks comes back as this transaction has left it. */
