@@ -61,11 +61,11 @@ test('many photos are named by the date taken, and unreadable files are listed',
   const bad = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Just some words.') };
   await app.press('Add');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.choose(/^Many photos/)]);
-  await chooser.setFiles([dated, bad, await drawPicture(2, 'Screenshot 7.jpg')]);
+  await chooser.setFiles([dated, bad, await drawPicture(2, 'Screenshot 7.jpg'), await drawPicture(3, '1000033.jpg')]);
   await expect(app.dialog).toContainText('“notes.jpg” is not an image.');
   await app.choose('OK');
-  await expect(app.text('Added 2 items')).toBeVisible();
-  await expect(app.rows).toHaveText([/May 17, 2024.*2:30/, /Screenshot 7/]);
+  await expect(app.text('Added 3 items')).toBeVisible();
+  await expect(app.rows).toHaveText([/May 17, 2024.*2:30/, /Screenshot 7/, /^\w{3} \d+, \d{4}/]);
 });
 
 test('Cancel stops adding many photos and keeps those already added', async ({ app, page }) => {

@@ -55,6 +55,7 @@ test('a sort can be undone, and the grid is remembered for its group alone', asy
   await app.open('Shelf');
   await app.addItem({ name: 'pear', photos: [await drawPicture(1)] });
   await app.addItem({ name: 'Apple' });
+  await app.expectRows(['pear', 'Apple']);
   await app.press('More');
   await app.choose('Sort');
   await app.choose('By name');

@@ -6,6 +6,8 @@ import { View } from 'react-native';
 import { IconButton } from '@/ui/IconButton';
 import { FLOATING_SHADOW, makeStyles, space } from '@/ui/theme';
 
+const BANNER_HEIGHT = 50;
+
 export function FloatingButtons({
   onAdd,
   onSearchByPhoto,
@@ -38,11 +40,12 @@ export function FloatingButtons({
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, textScale }) => ({
   buttons: {
     position: 'absolute',
     right: space.lg,
-    bottom: space.lg,
+    // Above the banner's place even without one, so that an ad arriving never slides under a finger.
+    bottom: Math.max(BANNER_HEIGHT, 44 * textScale) + space.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

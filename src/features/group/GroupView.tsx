@@ -91,6 +91,12 @@ export function GroupView({ placed, result }: Props): ReactElement {
     attempt(menus.add);
   };
 
+  const footer = (
+    <>
+      {!carried && <FloatingButtons onAdd={add} onSearchByPhoto={() => attempt(() => searchByPhoto(group.id))} />}
+      <AdBanner inert={!!carried} />
+    </>
+  );
   const target = dragging.drag?.target;
   const cells = { count, nodes, cellState, reveal: attention.reveal };
   return (
@@ -103,7 +109,7 @@ export function GroupView({ placed, result }: Props): ReactElement {
             <GroupHeader group={group} fromResult={!!result} onMore={() => attempt(menus.forGroup)} />
           )
         }
-        footer={selecting ? <SelectionToolbar group={group} selection={selection} /> : <AdBanner inert={!!carried} />}
+        footer={selecting ? <SelectionToolbar group={group} selection={selection} /> : footer}
       >
         {isHome ? (
           <>
@@ -147,9 +153,6 @@ export function GroupView({ placed, result }: Props): ReactElement {
             />
           )}
         </View>
-        {!selecting && !carried && (
-          <FloatingButtons onAdd={add} onSearchByPhoto={() => attempt(() => searchByPhoto(group.id))} />
-        )}
       </Screen>
       {carried && <DragGhost node={carried} pointer={dragging.pointer} />}
     </>

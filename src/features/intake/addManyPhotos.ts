@@ -37,11 +37,14 @@ function formatMoment(date: Date): string {
   });
 }
 
+/** What pickers call a file whose real name they keep back. */
+const MERE_NUMBER = /^[\d _-]+$/;
+
 /** Screenshots and downloads hold no date, and their file names tell them apart better than today's date would. */
 function nameFor({ takenAt }: PreparedPhoto, fileName: string): string {
   if (takenAt) return formatMoment(new Date(takenAt));
   const stem = truncateVisible(cleanName(fileName.replace(/\.\w+$/, '')), MAX_NAME_LENGTH);
-  return nameProblem(stem) ? formatMoment(new Date()) : stem;
+  return nameProblem(stem) || MERE_NUMBER.test(stem) ? formatMoment(new Date()) : stem;
 }
 
 async function addEach(store: Store, batch: Batch, { signal, onProgress }: Required<TaskOptions>): Promise<Outcome> {

@@ -16,4 +16,4 @@ export interface CellProps {
 export type CellState = (node: TreeNode, position: number) => CellProps;
 
 /** Lets the last row scroll clear of the floating buttons. */
-export const LIST_END_SPACE = 96;
+export const LIST_END_SPACE = 128;
