@@ -66,7 +66,7 @@ module.exports = {
     {
       ...inNode,
       displayName: 'unit',
-      testMatch: ['<rootDir>/{src,model,script,test}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,model,script,test,bench}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/(phone|builds)/'],
     },
     { ...inNode, displayName: 'builds', testMatch: ['<rootDir>/test/builds/*.test.ts'] },
