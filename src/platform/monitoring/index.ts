@@ -6,7 +6,12 @@ let reporter: Promise<Reporter | null> | null = null;
 export async function startMonitoring(): Promise<void> {
   // In this form the bundler sees the condition, and leaves the SDK out of a build that has no DSN.
   if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
-    reporter = import('./sentry').then(({ startSentry }) => startSentry()).catch(() => null);
+    reporter = import('./sentry')
+      .then(({ startSentry }) => startSentry())
+      .catch((error: unknown) => {
+        console.warn('Sentry did not start.', error);
+        return null;
+      });
     await reporter;
   }
 }

@@ -30,6 +30,6 @@ export function startSentry(): Reporter {
   });
   return {
     captureException: (error) => void Sentry.captureException(error),
-    recordScreen: (name) => Sentry.addBreadcrumb({ category: SCREEN_CATEGORY, message: name }),
+    recordScreen: (name) => Sentry.addBreadcrumb({ category: SCREEN_CATEGORY, message: name || 'home' }),
   };
 }
