@@ -32,7 +32,7 @@ export function Header({ title, leading = <BackButton />, children }: Props): Re
       {leading}
       <View style={[styles.title, !leading && styles.alone]}>
         {title ? (
-          <Text role="heading" variant={leading ? 'title' : 'display'} numberOfLines={1}>
+          <Text role="heading" aria-level={1} variant={leading ? 'title' : 'display'} numberOfLines={1}>
             {title}
           </Text>
         ) : null}
