@@ -8,9 +8,11 @@ export const MINUTES = 60_000;
 
 export const read = (...parts: string[]) => readFileSync(join(...parts), 'utf8');
 
-/** Runs an installed tool as a user's shell would, but offline and with nothing configured. */
+/** Runs an installed tool offline and with nothing configured. `npm run -s` would silence the npm that it calls. */
 export function run(cwd: string, tool: string, args: string[], extraEnv = {}) {
-  const inherited = Object.entries(process.env).filter(([name]) => !/^(NODE_ENV|JEST_|EXPO_PUBLIC_)/.test(name));
+  const inherited = Object.entries(process.env).filter(
+    ([name]) => !/^(NODE_ENV|JEST_|EXPO_PUBLIC_|npm_config_loglevel)/.test(name),
+  );
   const offline = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', NO_COLOR: '1', FORCE_COLOR: '0' };
   const env = { ...Object.fromEntries(inherited), ...offline, ...extraEnv };
   return new Promise<string>((done, fail) =>

@@ -1,6 +1,8 @@
 import { chooseFolder, chosenFolder, forgetFolder } from '@/platform/backupFolder';
 import { pickFiles, prepareFile } from '@/platform/documents';
+import { files } from '@/platform/files';
 import { shareText, useIncomingShares } from '@/platform/share';
+import { sharePhoto } from '@/platform/sharePhoto';
 
 import { fileOf, outcomeOf, textOf, until } from './helpers';
 import type { Contract, Device } from './types';
@@ -20,8 +22,8 @@ export const exchangeContracts: Contract[] = [
     title: 'documents: reads any part of a picked file, and tells a cancel',
     async observe(device) {
       await device.willChoose([fileOf('私の 100%.csv', '0123456789')]);
-      const { files, release } = await pickFiles({ multiple: false });
-      const [{ name, size, read }] = files;
+      const { files: picked, release } = await pickFiles({ multiple: false });
+      const [{ name, size, read }] = picked;
       const parts = [textOf(await read(8, 5)), textOf(await read(2, 3)), textOf(await read(10, 1))];
       release();
       await device.willChoose(null);
@@ -88,5 +90,13 @@ export const exchangeContracts: Contract[] = [
       return device.sharedText();
     },
     expected: 'Tea\nhttps://example.com',
+  },
+  {
+    title: 'sharePhoto: passes a stored photo out',
+    async observe(device) {
+      await files.write('tea.jpg', bytesOf('pixels'));
+      return textOf(await device.sharedPhoto(() => sharePhoto({ file: 'tea.jpg', title: 'Tea', text: 'Tea' })));
+    },
+    expected: 'pixels',
   },
 ];

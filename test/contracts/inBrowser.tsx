@@ -33,6 +33,12 @@ const device: Device = {
     document.body.dispatchEvent(new DragEvent('drop', { dataTransfer, bubbles: true, cancelable: true }));
   },
   sharedText: () => navigator.clipboard.readText(),
+  async sharedPhoto(share) {
+    let photo;
+    navigator.share = async ({ files }) => void ([photo] = files);
+    await share();
+    return new Uint8Array(await photo.arrayBuffer());
+  },
   receive: (deliver) => deliver().then(runner('downloaded')),
   read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
   async mount(useHook) {

@@ -13,6 +13,8 @@ export interface Device {
   /** Through the share sheet, or by dropping on the page. */
   shareIn(share: { link?: string; title?: string; files?: SomeFile[] }): Promise<void>;
   sharedText(): Promise<string>;
+  /** The photo that `share` puts in the share sheet. */
+  sharedPhoto(share: () => Promise<void>): Promise<Uint8Array>;
   /** The file that `deliver` hands to the user. */
   receive(deliver: () => Promise<unknown>): Promise<SomeFile>;
   /** Reads an address that the platform gave out. */

@@ -32,6 +32,10 @@ export const device: Device = {
     systemEvents.emit('change', 'active');
   },
   sharedText: async () => systemShare.mock.lastCall[0].message,
+  async sharedPhoto(share) {
+    await share();
+    return isIos ? device.read(systemShare.mock.lastCall[0].url) : phone.sharedFile.bytes;
+  },
   receive: (deliver) => deliver().then(() => phone.sharedFile),
   read: async (uri) => new Uint8Array(readFileSync(pathOf(uri))),
   async mount(useHook) {
