@@ -30,7 +30,7 @@ export function ItemText({ item, path }: { item: TreeNode; path: TreeNode[] }): 
   return (
     <>
       <View>
-        <Text selectable role="heading" variant={name.length > SHORT_NAME ? 'title' : 'display'}>
+        <Text selectable role="heading" aria-level={1} variant={name.length > SHORT_NAME ? 'title' : 'display'}>
           {name}
         </Text>
         <Touchable

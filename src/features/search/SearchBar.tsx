@@ -30,7 +30,7 @@ export function SearchBar({ query, autoFocus, onChange, onBack, onPhoto }: Props
   };
   return (
     <View style={styles.bar}>
-      <Text role="heading" style={styles.unseen}>{t`Search`}</Text>
+      <Text role="heading" aria-level={1} style={styles.unseen}>{t`Search`}</Text>
       <BackButton onPress={onBack} />
       <View style={[styles.field, focused && styles.focused]}>
         <Icon glyph={Search} color="muted" size={18} />

@@ -73,7 +73,14 @@ export function Viewer({ item, images, start }: Props): ReactElement {
       {focused && <StatusBar style="light" />}
       <View style={[styles.bar, sides, { top: insets.top + space.sm }]}>
         <IconButton glyph={X} color="onPhoto" label={t`Close`} onPress={close} style={styles.glass} />
-        <Text role="heading" aria-live="polite" variant="label" color="onPhoto" style={[styles.glass, styles.count]}>
+        <Text
+          role="heading"
+          aria-level={1}
+          aria-live="polite"
+          variant="label"
+          color="onPhoto"
+          style={[styles.glass, styles.count]}
+        >
           {t`${position} of ${count}`}
         </Text>
         <IconButton
