@@ -1,4 +1,6 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
+import { chromiumPath } from './script/chromium';
 
 const port = Number(process.env.PORT ?? 4173);
 const baseURL = `http://localhost:${port}`;
@@ -7,7 +9,7 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: `test-results/${port}`,
   fullyParallel: true,
-  workers: Number(process.env.WORKERS ?? 2),
+  workers: Number(process.env.WORKERS ?? Math.max(2, Math.min(6, availableParallelism() - 1))),
   forbidOnly: true,
   timeout: 180_000,
   expect: { timeout: 20_000 },
@@ -23,7 +25,7 @@ export default defineConfig({
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: process.env.CHROMIUM || undefined,
+      executablePath: chromiumPath,
       args: ['--disable-quic', '--disable-background-networking', '--disable-component-update'],
     },
   },

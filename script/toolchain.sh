@@ -2,8 +2,6 @@
 cd "$(dirname "${BASH_SOURCE[0]}")/.."
 
 export EXPO_OFFLINE=1 EXPO_NO_TELEMETRY=1 ORT_DISABLE_TELEMETRY=1
-# The package holds the CPU build; its install script would only fetch CUDA.
-export ONNXRUNTIME_NODE_INSTALL=skip
 export PATH="$PWD/.toolchain/node/bin:$PATH"
 
 node_is_new_enough() {
@@ -27,21 +25,21 @@ install_packages() {
   wanted=$(cat package-lock.json patches/*.patch | cksum)
   [ "$(cat "$stamp" 2>/dev/null)" = "$wanted" ] && return
   npm ci --no-audit
+  # `npm run` looks here first, so the project's commands get this Node from any shell.
+  if [ -x .toolchain/node/bin/node ]; then ln -s ../../.toolchain/node/bin/node node_modules/.bin/node; fi
   echo "$wanted" >"$stamp"
 }
 
-find_chromium() {
+has_chromium() {
   command -v "${CHROMIUM:-chromium}" || command -v chromium-browser || command -v google-chrome
-}
+} >/dev/null
 
-# Leaves CHROMIUM empty where Playwright's own copy is to be used.
 install_chromium() {
-  if ! find_chromium >/dev/null && [ "$(id -u)" = 0 ] && command -v apt-get >/dev/null; then
-    apt-get update -qq && apt-get install -y -qq chromium fonts-noto-cjk fonts-noto-color-emoji
+  if ! has_chromium && [ "$(id -u)" = 0 ] && command -v apt-get >/dev/null; then
+    apt-get update -qq && DEBIAN_FRONTEND=noninteractive apt-get install -y -qq chromium fonts-noto-cjk fonts-noto-color-emoji || true
   fi
-  CHROMIUM=$(find_chromium) || npx playwright install chromium || {
+  has_chromium || npx playwright install chromium || {
     echo "The browser tests need Chromium. Install it, or set CHROMIUM to its path." >&2
     exit 1
   }
-  export CHROMIUM
 }

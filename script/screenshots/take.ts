@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { chromium, expect } from '@playwright/test';
 import sharp from 'sharp';
 import { App } from '../../e2e/support/App';
+import { chromiumPath } from '../chromium';
 import { site } from '../web/site';
 import { draw } from './drawings';
 
@@ -60,7 +61,7 @@ async function photograph(app: App): Promise<void> {
 async function main(): Promise<void> {
   const server = createServer(site(process.argv[2] ?? 'dist')).listen(0, 'localhost');
   await once(server, 'listening');
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM || undefined });
+  const browser = await chromium.launch({ executablePath: chromiumPath });
   try {
     const page = await browser.newPage({
       baseURL: `http://localhost:${(server.address() as AddressInfo).port}`,
