@@ -33,9 +33,11 @@ test('a database that will not open is never replaced by an empty one, and can b
   await app.addItem({ name: 'Red mug', photos: [await drawPicture(1)] });
   await damageDatabase(app);
   const recovery = app.text('Your collection could not be opened');
-  await app.press('Try again');
-  await expect(recovery).toBeVisible();
+  const firstTry = await recovery.elementHandle();
   await app.expectAccessible();
+  await app.press('Try again');
+  await firstTry.waitForElementState('hidden');
+  await expect(recovery).toBeVisible();
 
   // This photo's damage shows only while it is unpacked, when the new database is half made.
   const buffer = readFileSync(resolve(__dirname, '../test/samples/backup-1.zip'));
