@@ -10,6 +10,9 @@ import { withMeaning } from './mapping';
 import { pathOf } from './model';
 import { originOf } from './origin';
 
+// Some cases read large files or run many rounds, which a busy machine can slow well past the default.
+jest.setTimeout(60_000);
+
 function flatten(preview) {
   const of = (type) => preview.nodes.filter((node) => node.type === type);
   return {

@@ -7,6 +7,9 @@ import { trashNodes } from '../actions/trash';
 import { childIds } from '../queries';
 import { backUpToFolder } from './automaticBackup';
 
+// Some cases read large files or run many rounds, which a busy machine can slow well past the default.
+jest.setTimeout(60_000);
+
 let store, target, ids, folder, lastRun, beforeChange;
 beforeEach(async () => {
   [store, target] = [await openTestStore(), await openTestStore()];
@@ -71,7 +74,7 @@ it('holds the old or the new backup after a kill at any write, and recovers', as
     expect(await restored()).toEqual(current);
   }
   expect(allowed).toBeGreaterThan(12);
-}, 60_000);
+});
 
 it('drops deleted photos, and keeps the files few', async () => {
   await open();

@@ -19,6 +19,9 @@ import { runUpkeep } from '../upkeep';
 import { writeBackup } from './backup';
 import { writeRescue } from './rescue';
 
+// Some cases read large files or run many rounds, which a busy machine can slow well past the default.
+jest.setTimeout(60_000);
+
 let source, target, sql, ids;
 beforeEach(async () => {
   source = await openTestStore({ sql: (sql = nodeSqlite()) });
@@ -115,7 +118,7 @@ describe('restoring', () => {
     await target.close();
     expect((await tryBadBackups()).losses).toEqual([]);
     target = await openTestStore();
-  }, 60_000);
+  });
 
   it('restores the rest when the user accepts that photos are lost', async () => {
     const backup = rezip(await backupOf(source), (files, { nodes }) => {

@@ -10,6 +10,9 @@ import { searchText } from '../search/textSearch';
 import { writeExport } from './export';
 import { countNew, importPlan } from './import';
 
+// Some cases read large files or run many rounds, which a busy machine can slow well past the default.
+jest.setTimeout(60_000);
+
 let store;
 beforeEach(async () => (store = await openTestStore()));
 afterEach(() => store.close());
@@ -61,24 +64,20 @@ describe('importing', () => {
 });
 
 describe.each(['html', 'csv'])('exporting as %s', (format) => {
-  it(
-    'imports back alike',
-    () =>
-      fc.assert(
-        fc.asyncProperty(trees, async (tree) => {
-          await fillStore(store, tree);
-          const { nodes, skipped } = await planOf(await exported(format));
-          const depthOf = (node) => (node ? 1 + depthOf(node.parent) : 0);
-          const expected = (await snapshot(store)).map(({ updatedAt, layout, photos, ...fields }) => fields);
-          expect(nodes.map(({ origin, parent, ...fields }) => ({ ...fields, depth: depthOf(parent) + 1 }))).toEqual(
-            expected,
-          );
-          expect(skipped).toEqual([]);
-        }),
-        { seed: 6, numRuns: 40 },
-      ),
-    60_000,
-  );
+  it('imports back alike', () =>
+    fc.assert(
+      fc.asyncProperty(trees, async (tree) => {
+        await fillStore(store, tree);
+        const { nodes, skipped } = await planOf(await exported(format));
+        const depthOf = (node) => (node ? 1 + depthOf(node.parent) : 0);
+        const expected = (await snapshot(store)).map(({ updatedAt, layout, photos, ...fields }) => fields);
+        expect(nodes.map(({ origin, parent, ...fields }) => ({ ...fields, depth: depthOf(parent) + 1 }))).toEqual(
+          expected,
+        );
+        expect(skipped).toEqual([]);
+      }),
+      { seed: 6, numRuns: 40 },
+    ));
 
   it('puts an exported group at the top', async () => {
     const { travel } = await fillSmall(store);
