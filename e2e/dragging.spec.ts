@@ -71,3 +71,31 @@ test('a finger still scrolls the list, and a long press that goes nowhere opens 
   }).toPass();
   await expect(app.text('Order changed')).toBeHidden();
 });
+
+test('the row under the finger is the one lifted, after a visit to an item and after the grid', async ({
+  app,
+  page,
+}) => {
+  const pointer = await mouse(page);
+  const expectLifts = async (name: string) => {
+    await lift(pointer, app.row(name));
+    await expect(page.getByTestId('drag-ghost')).toHaveText(name);
+    await pointer.up();
+  };
+  await importLinks(app, 'Links', 40);
+  await page.mouse.move(150, 400);
+  await page.mouse.wheel(0, 1200);
+  await expect(app.row('Link 21')).toBeInViewport();
+  await app.open('Link 21');
+  await app.press('Back');
+  await expect(app.row('Link 21')).toBeInViewport();
+  await expectLifts('Link 21');
+
+  for (const layout of ['Show as grid', 'Show as list']) {
+    await app.press('More');
+    await app.choose(layout);
+    await expect(app.row('Link 2')).toBeInViewport();
+  }
+  await expect.poll(async () => (await app.row('Link 2').boundingBox())?.width).toBe(390);
+  await expectLifts('Link 2');
+});

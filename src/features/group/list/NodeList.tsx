@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedScrollHandler, type SharedValue } from 'react-native-reanimated';
@@ -46,6 +46,8 @@ export function NodeList({
   const height = useRowHeight();
   const lines = useLines({ count, columns: 1, height, children: nodes, reveal });
   const swipe = useSwipe(height, scrollOffset, !selecting);
+  // The offset outlives this list, which the grid or the empty state may replace for a while.
+  useEffect(() => () => scrollOffset.set(0), [scrollOffset]);
   const onScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
   // The list expects the new order at once, so it is shown from here until the saved one arrives.
