@@ -35,16 +35,14 @@ export function TrashScreen(): ReactElement {
   const entries = useLive(
     useMemo(() => limit$.pipe(switchMap((limit) => watchTrash(store, { offset: 0, limit }))), [store, limit$]),
   );
-  // Only a collection that a restore replaced has no name.
-  const nameOf = (node: TreeNode): string => node.name || t`Collection before the restore`;
 
   const restore = async (node: TreeNode): Promise<void> => {
-    const name = briefName(nameOf(node));
+    const name = briefName(node.name);
     await restoreNodes(store, [node.id]);
     showDone(t`Restored “${name}”`);
   };
   const purge = async (node: TreeNode): Promise<void> => {
-    const name = briefName(nameOf(node));
+    const name = briefName(node.name);
     const { groups, items } = await countContents(store, [node.id]);
     const contents = describeCounts(groups, items);
     const question = {
@@ -61,7 +59,7 @@ export function TrashScreen(): ReactElement {
     if (await confirm({ ...question, action: t`Delete for good`, danger: true })) await emptyTrash(store);
   };
   const openMenu = (node: TreeNode): Promise<void> =>
-    offer(nameOf(node), [
+    offer(node.name, [
       { label: t`Restore`, glyph: ArchiveRestore, value: () => restore(node) },
       { label: t`Delete for good`, glyph: Trash, danger: true, value: () => purge(node) },
     ]);
@@ -97,10 +95,7 @@ export function TrashScreen(): ReactElement {
           }
           renderItem={({ item: { node, daysLeft } }) => (
             <Touchable testID="node" onPress={() => attempt(() => openMenu(node))} style={[styles.row, { height }]}>
-              <NodeLabel
-                node={{ ...node, name: nameOf(node) }}
-                detail={plural(daysLeft, { one: '# day left', other: '# days left' })}
-              />
+              <NodeLabel node={node} detail={plural(daysLeft, { one: '# day left', other: '# days left' })} />
             </Touchable>
           )}
         />
