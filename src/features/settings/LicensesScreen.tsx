@@ -1,20 +1,24 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { defer } from 'rxjs';
 import { Header } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
 import { Row } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import notices from './licenses.json';
+import { useLive } from '@/ui/useLive';
+
+const notices$ = defer(async () => (await import('./licenses.json')).default);
 
 export function LicensesScreen(): ReactElement {
   const { t } = useLingui();
+  const notices = useLive(notices$);
   const [open, setOpen] = useState<string | null>(null);
   return (
     <Screen header={<Header title={t`Open-source licenses`} />}>
       <FlatList<{ name: string; license: string; text: string }>
-        data={notices}
+        data={notices ?? []}
         keyExtractor={({ name }) => name}
         renderItem={({ item: { name, license, text } }) => (
           <View>
