@@ -116,7 +116,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: icon('favicon') },
   plugins: [
-    ['expo-router', { root: './app', asyncRoutes: { web: true }, sitemap: false }],
+    // No async routes: React holds each lazily loaded screen back for 300 ms, far longer than it takes to load them all.
+    ['expo-router', { root: './app', asyncRoutes: false, sitemap: false }],
     ['expo-image-picker', { microphonePermission: false }],
     [
       'expo-localization',

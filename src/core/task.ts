@@ -13,12 +13,18 @@ export function stopIfCancelled(signal: AbortSignal | undefined): void {
 
 const SLICE_MS = 12;
 
+/** A browser makes a chain of timers wait 4 ms each, and a second in a hidden tab. Phones have no scheduler. */
+function nextTask(): Promise<void> {
+  const { scheduler } = globalThis as { scheduler?: { postTask(task: () => void): unknown } };
+  return new Promise((resolve) => (scheduler ? scheduler.postTask(resolve) : setTimeout(resolve, 0)));
+}
+
 /** Returns a function to await inside a long loop: it lets the screen draw once a slice of time is used up. */
 export function createPacer(signal?: AbortSignal): () => Promise<void> {
   let sliceStart = Date.now();
   return async () => {
     if (Math.abs(Date.now() - sliceStart) >= SLICE_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await nextTask();
       sliceStart = Date.now();
     }
     stopIfCancelled(signal);
