@@ -28,7 +28,11 @@ const api = {
     matcher = overFiles(kind === 'basic' ? createBasicMatcher() : await loadLearned(), readPixels);
   },
   describe: (file: string) => matcher.describe(file),
-  remember: (imageIds: string[], vectors: Uint8Array) => matcher.remember(imageIds, vectors),
+  async remember(imageIds: string[], vectors: Uint8Array) {
+    await matcher.remember(imageIds, vectors);
+    // Frees the page now. Left to the garbage collector, 100,000 vectors are held twice for a long time.
+    (vectors.buffer as ArrayBuffer).transfer?.(0);
+  },
   forget: (imageIds: string[]) => matcher.forget(imageIds),
   selfTest: () => matcher.selfTest(),
   search(query: PhotoQuery, host: SearchHost) {
