@@ -100,7 +100,7 @@ test('Recently deleted restores to the top level when the parent is gone, and pu
 });
 
 test('a keyboard alone creates, reorders and moves', async ({ app, page }) => {
-  const use = async (name: string | RegExp) => {
+  const enter = async (name: string | RegExp) => {
     const control = app.button(name, (await app.dialog.isVisible()) ? app.dialog : page);
     await expect(control).toBeEnabled();
     for (let presses = 0; presses < 40 && !(await control.evaluate((it) => it === document.activeElement)); presses++) {
@@ -109,25 +109,25 @@ test('a keyboard alone creates, reorders and moves', async ({ app, page }) => {
     await expect(control).toBeFocused();
     await page.keyboard.press('Enter');
   };
-  const useMenu = async (opener: string, option: string) => {
-    await use(opener);
+  const enterMenu = async (opener: string, option: string) => {
+    await enter(opener);
     await expect(app.dialog).toBeVisible();
-    await use(option);
+    await enter(option);
   };
   for (const name of ['One', 'Two']) {
-    await useMenu('Add', 'New group');
+    await enterMenu('Add', 'New group');
     await expect(app.field('Name')).toBeFocused();
     await page.keyboard.type(name);
     await page.keyboard.press('Enter');
     await expect(app.dialog).toBeHidden();
   }
-  await useMenu('More for Two', 'Move up');
+  await enterMenu('More for Two', 'Move up');
   await app.expectRows(['Two', 'One']);
   await expect(app.button('More for Two')).toBeFocused();
-  await useMenu('More for One', 'Move');
+  await enterMenu('More for One', 'Move');
   await expect(app.button('Move here')).toBeVisible();
-  await use(/^Two/);
-  await use('Move here');
+  await enter(/^Two/);
+  await enter('Move here');
   await app.expectRows(['Two']);
 });
 
