@@ -14,10 +14,15 @@ interface Manifest {
 
 const readJson = <T>(file: string): T => JSON.parse(readFileSync(file, 'utf8')) as T;
 
+type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
+
+const sourcesOf = (map: SourceMap): string[] =>
+  'sections' in map ? map.sections.flatMap((section) => sourcesOf(section.map)) : map.sources;
+
 function bundledFolders(): string[] {
   const flags = ['--platform', 'all', '--source-maps', '--no-bytecode', '--output-dir', SCRATCH];
   execFileSync('npx', ['expo', 'export', ...flags], { stdio: 'inherit' });
-  const sources = globSync(`${SCRATCH}/**/*.map`).flatMap((map) => readJson<{ sources: string[] }>(map).sources);
+  const sources = globSync(`${SCRATCH}/**/*.map`).flatMap((map) => sourcesOf(readJson(map)));
   rmSync(SCRATCH, { recursive: true });
   return sources.flatMap((source) => /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/.exec(source)?.[0] ?? []);
 }
