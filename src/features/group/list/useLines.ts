@@ -30,7 +30,8 @@ export type LineProps = Pick<
   | 'contentContainerStyle'
 > & { data: undefined[]; ref: RefObject<FlatList<undefined> | null> };
 
-const CONTENT = { paddingBottom: LIST_END_SPACE };
+// In a browser a row dragged past the end would lengthen the list, and it would scroll on for ever.
+const CONTENT = { paddingBottom: LIST_END_SPACE, overflow: 'hidden' } as const;
 const keyExtractor = (_: undefined, line: number): string => String(line);
 
 /** List props for lines of one height, whose nodes are loaded only as they come near the screen. */
