@@ -5,6 +5,7 @@ import { GestureDetector, useCompetingGestures, usePanGesture } from 'react-nati
 import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { StoredPhoto } from '@/core/records';
+import { gestureGuard } from '@/platform/gestureGuard';
 import { feelLift, feelTick } from '@/platform/haptics';
 import { Photo } from '@/ui/Photo';
 import { makeStyles, radius } from '@/ui/theme';
@@ -24,30 +25,31 @@ interface Props {
 }
 
 const HOLD_MS = 350;
-const CLICK_MS = 100;
 const SLOP: [number, number] = [-8, 8];
 const NEVER: [number, number] = [-10_000, 10_000];
 const GLIDE = { duration: 160 };
 const KEY_STEPS: Record<string, number | undefined> = { ArrowLeft: -1, ArrowRight: 1 };
+
+function lift(): void {
+  gestureGuard.begin();
+  feelLift();
+}
 
 export function PhotoTile({ photo, index, count, layout, order, onPress, onMove }: Props): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
   const { id } = photo;
   const held = useSharedValue<{ x: number; y: number } | null>(null);
-  // A mouse that lets go after a drag also clicks.
-  const dragged = useSharedValue(false);
 
   const drop = (to: number): void => {
+    gestureGuard.end();
     onMove(index, to);
-    setTimeout(() => dragged.set(false), CLICK_MS);
   };
 
   const onActivate = (): void => {
     'worklet';
-    dragged.set(true);
     held.set(cornerOf(layout, index));
-    scheduleOnRN(feelLift);
+    scheduleOnRN(lift);
   };
   const onUpdate = ({ translationX, translationY }: { translationX: number; translationY: number }): void => {
     'worklet';
@@ -91,7 +93,7 @@ export function PhotoTile({ photo, index, count, layout, order, onPress, onMove 
         <Touchable
           feedback="fade"
           aria-label={t`Photo ${position} of ${count}`}
-          onPress={() => dragged.get() || onPress(index)}
+          onPress={() => onPress(index)}
           onKeyDown={({ nativeEvent }) => onMove(index, index + (KEY_STEPS[nativeEvent.key] ?? 0))}
           style={styles.tile}
         >
