@@ -48,7 +48,8 @@ export function NameForm({
       <TextField
         ref={field}
         autoFocus={!FOCUS_LATE}
-        selectTextOnFocus
+        // A browser selects a moment after the focus, which in an empty field would catch the first letter typed.
+        selectTextOnFocus={initial !== ''}
         label={label}
         value={text}
         placeholder={placeholder}
