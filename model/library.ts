@@ -32,11 +32,3 @@ export class Library {
     return matches.map(({ itemId, score }) => [itemId, score]);
   }
 }
-
-/** The score that `eval:photos` gives each of up to 50 saved files, in their order. */
-export async function scoreFiles(query: File, saved: File[], version = 2): Promise<number[]> {
-  const library = new Library(await openMatcher(version));
-  for (const [index, file] of saved.entries()) library.add(String(index), await library.describe(file));
-  const scores = new Map(await library.search(query));
-  return saved.map((_, index) => scores.get(String(index)) ?? 0);
-}
