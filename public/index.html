@@ -3,6 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <!-- content security policy -->
+    <!-- head start -->
     <meta
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"

@@ -3,13 +3,15 @@ import { loadProjectEnv } from '@expo/env';
 import { cpSync, globSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { contentSecurityPolicy, formatHeadersFile, HEADERS_FILE, responseHeaders } from './headers';
-import { buildServiceWorker, buildWorkers } from './workers';
+import { buildHeadStart, buildServiceWorker, buildWorkers, HEAD_START_TAG } from './workers';
 
-/** In the page itself, the policy holds on a host that cannot set headers too. */
-function embedPolicy(out: string, policy: string): void {
+function fillPage(out: string, policy: string): void {
   const page = join(out, 'index.html');
-  const tag = `<meta http-equiv="Content-Security-Policy" content="${policy}" />`;
-  writeFileSync(page, readFileSync(page, 'utf8').replace('<!-- content security policy -->', tag));
+  const html = readFileSync(page, 'utf8')
+    // In the page itself, the policy holds on a host that cannot set headers too.
+    .replace('<!-- content security policy -->', `<meta http-equiv="Content-Security-Policy" content="${policy}" />`)
+    .replace('<!-- head start -->', HEAD_START_TAG);
+  writeFileSync(page, html);
 }
 
 function copyInto(folder: string, files: string[]): void {
@@ -20,7 +22,7 @@ async function finish(out: string): Promise<void> {
   loadProjectEnv(process.cwd(), { mode: 'production', silent: true });
   const policy = contentSecurityPolicy(process.env.EXPO_PUBLIC_SENTRY_DSN);
   const headers = responseHeaders(policy);
-  embedPolicy(out, policy);
+  fillPage(out, policy);
   writeFileSync(join(out, HEADERS_FILE), formatHeadersFile(headers));
 
   copyInto(join(out, 'icons'), globSync('assets/icons/{web,apple-touch}-*.png'));
@@ -30,6 +32,7 @@ async function finish(out: string): Promise<void> {
     console.warn('Built without the photo model: only basic matching works. Run `npm run model`.');
 
   await buildWorkers(out);
+  await buildHeadStart(out);
   await buildServiceWorker(out, headers);
 }
 

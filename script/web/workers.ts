@@ -34,6 +34,20 @@ export async function buildWorkers(out: string): Promise<void> {
   }
 }
 
+export const HEAD_START_TAG = '<script src="/head-start.js"></script>';
+
+export async function buildHeadStart(out: string): Promise<void> {
+  const [sqliteWorker] = globSync('_expo/static/js/web/worker-*.js', { cwd: out });
+  if (!sqliteWorker) throw new Error("Expo's export has no worker for expo-sqlite.");
+  await build({
+    ...workerOptions,
+    format: 'iife',
+    entryPoints: ['src/platform/database/headStart.ts'],
+    outfile: join(out, 'head-start.js'),
+    define: { SQLITE_WORKER: JSON.stringify(`/${sqliteWorker}`) },
+  });
+}
+
 /** Call this last: the service worker lists every other file. */
 export async function buildServiceWorker(out: string, headers: HeaderMap): Promise<void> {
   const offlineFiles = globSync('**/*', { cwd: out })

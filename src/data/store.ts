@@ -48,8 +48,11 @@ export function timestamp(store: Store): string {
 
 let opened = 0;
 
-async function assemble(sql: Connection, { files, newId, now = Date.now }: StoreOptions): Promise<Store> {
-  const storage = new SqliteStorage(sql);
+async function assemble(
+  sql: Connection,
+  storage: SqliteStorage,
+  { files, newId, now = Date.now }: StoreOptions,
+): Promise<Store> {
   const db = await createRxDatabase<Collections>({
     // RxDB refuses a name that is open already. The file is chosen by the driver, not by this name.
     name: `collection-${opened++}`,
@@ -126,14 +129,15 @@ async function checkRoot(sql: Connection): Promise<void> {
 /** Opens the collection, or makes an empty one in a new database. On any failure it closes the driver. */
 export async function openStore(options: StoreOptions): Promise<Store> {
   const sql = new Connection(options.sql);
-  let store: Store | undefined;
+  const storage = new SqliteStorage(sql);
+  // RxDB sets itself up while SQLite's thread reads the schema.
+  const [preparing, assembling] = [prepareDatabase(sql), assemble(sql, storage, options)];
   try {
-    const { isNew } = await prepareDatabase(sql);
-    if (!isNew) await checkRoot(sql);
-    store = await assemble(sql, options);
-    if (isNew) await createCollection(store);
+    const [{ isNew }, store] = await Promise.all([preparing, assembling]);
+    await (isNew ? storage.createTables().then(() => createCollection(store)) : checkRoot(sql));
     return store;
   } catch (error) {
+    const store = await assembling.catch(() => null);
     await (store ?? sql).close().catch(() => undefined);
     throw error;
   }

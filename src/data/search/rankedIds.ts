@@ -21,7 +21,7 @@ interface Condition {
 const LEADING_WORDS = 4;
 const BLOCKS_PER_READ = 1024;
 /** Reads start at a screenful and grow, since a caller who asks on may be listing everything. */
-const FIRST_READ = 32;
+const FIRST_READ = 16;
 const LARGEST_READ = 1024;
 const LAST_CHARACTER = '\u{10ffff}';
 

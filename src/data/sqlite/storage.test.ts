@@ -22,8 +22,16 @@ const schema = fillWithDefaultSettings<any>({
 });
 
 let databases = 0;
-const create = (storage, collectionName = 'things') =>
-  storage.createStorageInstance({ databaseName: `db${databases++}`, collectionName, schema, options: {} });
+async function create(storage, collectionName = 'things') {
+  const instance = await storage.createStorageInstance({
+    databaseName: `db${databases++}`,
+    collectionName,
+    schema,
+    options: {},
+  });
+  await storage.createTables?.();
+  return instance;
+}
 
 const id = fc.constantFrom(...'abcdefgh', "o'k", '棚');
 const shelf = fc.constantFrom('high', 'low', '台所');

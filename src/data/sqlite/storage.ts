@@ -1,9 +1,23 @@
-import { RXDB_VERSION, type RxStorage, type RxStorageInstanceCreationParams } from 'rxdb/plugins/core';
+import {
+  INTERNAL_STORAGE_NAME,
+  RXDB_VERSION,
+  type RxStorage,
+  type RxStorageInstance,
+  type RxStorageInstanceCreationParams,
+} from 'rxdb/plugins/core';
+import { getRxStorageMemory } from 'rxdb/plugins/storage-memory';
 
 import { createSerial } from '@/core/serial';
 
 import type { Connection, Statement } from './connection';
 import { SqliteStorageInstance, type WritePlan } from './storageInstance';
+
+/** RxDB's notes about itself are made anew at each start, so the file's format does not depend on its version. */
+function notesInMemory<Doc>(
+  params: RxStorageInstanceCreationParams<Doc, object>,
+): Promise<RxStorageInstance<Doc, object, object>> {
+  return getRxStorageMemory().createStorageInstance(params);
+}
 
 /** An RxStorage over one SQLite connection. Unlike RxDB's own, it can commit to several collections at once. */
 export class SqliteStorage implements RxStorage<object, object> {
@@ -14,13 +28,18 @@ export class SqliteStorage implements RxStorage<object, object> {
 
   constructor(private readonly sql: Connection) {}
 
+  /** Touches no file, so that a start does not wait for it. A new database also needs `createTables`. */
   async createStorageInstance<Doc>(
     params: RxStorageInstanceCreationParams<Doc, object>,
-  ): Promise<SqliteStorageInstance<Doc>> {
+  ): Promise<RxStorageInstance<Doc, object, object>> {
+    if (params.collectionName === INTERNAL_STORAGE_NAME) return notesInMemory(params);
     const instance = new SqliteStorageInstance(params, this.sql, this.writers);
-    await this.sql.exec(instance.table.createScript());
     this.instances.set(params.collectionName, instance);
     return instance;
+  }
+
+  async createTables(): Promise<void> {
+    for (const name of this.instances.keys()) await this.sql.exec(this.instance(name).table.createScript());
   }
 
   instance<Doc>(collectionName: string): SqliteStorageInstance<Doc> {

@@ -1,4 +1,4 @@
-import { INTERNAL_STORAGE_NAME, type RxJsonSchema } from 'rxdb/plugins/core';
+import type { RxJsonSchema } from 'rxdb/plugins/core';
 
 import { IN_LIST, RECORDS, type Statement } from './connection';
 
@@ -32,10 +32,8 @@ export class Table {
   }
 
   createScript(): string {
-    // RxDB's notes about itself are made anew at each start, so the file's format does not depend on its version.
-    const kind = this.name === INTERNAL_STORAGE_NAME ? 'TEMP TABLE' : 'TABLE';
     const columns = this.fields.map((field) => `"${field}" ${SQL_TYPES[String(this.schema.properties[field].type)]}`);
-    const table = `CREATE ${kind} IF NOT EXISTS "${this.name}"
+    const table = `CREATE TABLE IF NOT EXISTS "${this.name}"
       (${columns.join(', ')}, _deleted INTEGER, data TEXT NOT NULL, PRIMARY KEY ("${this.primaryKey}"))`;
     const indexes = this.indexes.map((fields) => {
       // Queries sort by the key last and skip tombstones. An index that holds both answers them without the table.

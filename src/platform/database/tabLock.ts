@@ -1,14 +1,15 @@
 import { DatabaseBusy } from '@/core/ports/sql';
 
+import { LOCK_NAME, requestLock, type Release } from './webLock';
+
 type Signal = 'who holds it' | 'I do' | 'let go';
 
-const NAME = 'collection-database';
 /** How long to wait for a tab that holds the lock and does not answer. A page being reloaded is such a tab, briefly. */
 const PATIENCE_MS = 10_000;
 
-const channel = new BroadcastChannel(NAME);
+const channel = new BroadcastChannel(LOCK_NAME);
 const letGoListeners = new Set<() => Promise<void>>();
-let release: (() => void) | null = null;
+let release: Release | null = null;
 
 function send(signal: Signal): void {
   channel.postMessage(signal);
@@ -20,23 +21,22 @@ channel.addEventListener('message', ({ data }: MessageEvent<Signal>) => {
   if (data === 'let go') for (const listener of letGoListeners) void listener();
 });
 
-function request(options: LockOptions): Promise<boolean> {
-  return new Promise((resolve, reject) => {
-    const hold = (lock: Lock | null): Promise<void> | void => {
-      if (!lock) return resolve(false);
-      return new Promise((letGo) => {
-        release = letGo;
-        resolve(true);
-      });
-    };
-    navigator.locks
-      .request(NAME, options, hold)
-      .catch((error: unknown) => (options.signal?.aborted ? resolve(false) : reject(error)));
-  });
+async function request(options: LockOptions): Promise<boolean> {
+  release = await requestLock(options);
+  return release !== null;
+}
+
+async function takeStartedLock(): Promise<boolean> {
+  const started = globalThis.startedTabLock;
+  globalThis.startedTabLock = undefined;
+  release = (await started) ?? null;
+  // Another tab may have asked while this one was still loading.
+  if (release) send('I do');
+  return release !== null;
 }
 
 async function requestAfter(signal: Signal): Promise<void> {
-  if (release || (await request({ ifAvailable: true }))) return;
+  if (release || (await takeStartedLock()) || (await request({ ifAvailable: true }))) return;
   const waiting = new AbortController();
   const timer = setTimeout(() => waiting.abort(), PATIENCE_MS);
   const onAnswer = ({ data }: MessageEvent<Signal>): void => {
