@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, VirtualizedList } from 'react-native';
 import type { TreeNode } from '@/core/records';
+import { Child } from '@/features/nodes/Child';
 import { NodeLabel, useRowHeight } from '@/features/nodes/NodeLabel';
 import { useChildren } from '@/features/nodes/useChildren';
 import { Icon } from '@/ui/Icon';
@@ -21,8 +22,7 @@ export function Subgroups({ group, closedIds, onOpen }: Props): ReactElement {
   const height = useRowHeight();
   const children = useChildren(group.id, group.groupCount);
   const closed = useMemo(() => new Set(closedIds), [closedIds]);
-  const renderRow = ({ index }: { index: number }): ReactElement => {
-    const node = children.at(index);
+  const drawRow = (node: TreeNode | undefined): ReactElement => {
     if (node?.type !== 'group') return <View style={{ height }} />;
     return (
       <Touchable disabled={closed.has(node.id)} onPress={() => onOpen(node.id)} style={[styles.row, { height }]}>
@@ -38,7 +38,11 @@ export function Subgroups({ group, closedIds, onOpen }: Props): ReactElement {
       getItem={(_, index) => index}
       keyExtractor={String}
       getItemLayout={(_, index) => ({ index, length: height, offset: height * index })}
-      renderItem={renderRow}
+      renderItem={({ index }) => (
+        <Child of={children} at={index}>
+          {drawRow}
+        </Child>
+      )}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={50}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Child } from '@/features/nodes/Child';
 import type { Children } from '@/features/nodes/useChildren';
 import { COLUMN_WIDTH, space, TARGET, useTheme } from '@/ui/theme';
 import type { CellState } from './cell';
@@ -30,8 +31,11 @@ export function NodeGrid({ count, nodes, reveal, cellState }: Props): ReactEleme
     <View style={[styles.line, { height }]}>
       {Array.from({ length: columns }, (_, column) => {
         const position = index * columns + column;
-        const node = nodes.at(position);
-        return node && <NodeTile key={node.id} width={width} {...cellState(node, position)} />;
+        return (
+          <Child key={column} of={nodes} at={position}>
+            {(node) => node && <NodeTile key={node.id} width={width} {...cellState(node, position)} />}
+          </Child>
+        );
       })}
     </View>
   );

@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedScrollHandler, type SharedValue } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
 import type { TreeNode } from '@/core/records';
+import { Child } from '@/features/nodes/Child';
 import { useRowHeight } from '@/features/nodes/NodeLabel';
 import type { Children } from '@/features/nodes/useChildren';
 import { useNodeActions } from '@/features/nodes/useNodeActions';
@@ -51,10 +52,12 @@ export function NodeList({
   const onScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
   // The list expects the new order at once, so it is shown from here until the saved one arrives.
-  const [unsaved, setUnsaved] = useState<{ from: number; to: number; nodes: Children } | null>(null);
-  const shown = unsaved?.nodes === nodes ? unsaved : null;
+  const [unsaved, setUnsaved] = useState<{ from: number; to: number; over: unknown } | null>(null);
+  const shown = useSyncExternalStore(nodes.subscribe, () =>
+    unsaved && unsaved.over === nodes.current() ? unsaved : null,
+  );
   const reorder = ({ from, to }: { from: number; to: number }): void => {
-    setUnsaved({ from, to, nodes });
+    setUnsaved({ from, to, over: nodes.current() });
     onReorder(to)
       .catch(showError)
       .then((saved) => saved || setUnsaved(null), showError);
@@ -68,8 +71,7 @@ export function NodeList({
     attempt(work);
   };
 
-  const renderRow = ({ index }: { index: number }): ReactElement => {
-    const node = nodes.at(shown ? positionBefore(index, shown.from, shown.to) : index);
+  const drawRow = (node: TreeNode | undefined, index: number): ReactElement => {
     if (!node) return <View style={{ height }} />;
     const swipeActions = index === swipe.position && (
       <SwipeActions
@@ -89,6 +91,11 @@ export function NodeList({
       />
     );
   };
+  const renderRow = ({ index }: { index: number }): ReactElement => (
+    <Child of={nodes} at={shown ? positionBefore(index, shown.from, shown.to) : index}>
+      {(node) => drawRow(node, index)}
+    </Child>
+  );
 
   return (
     <GestureDetector gesture={swipe.gesture} touchAction="pan-y">

@@ -67,8 +67,8 @@ export function useLines({ count, columns, height, children, reveal }: Options):
     initialScrollIndex: first.line,
     initialNumToRender: Math.ceil(800 / height),
     windowSize: 3,
-    // A few cells in every frame. The default, ten lines every 50 ms, takes longer than a frame.
-    maxToRenderPerBatch: columns > 1 ? 1 : 2,
+    // A line at a time, without a pause. The default, ten lines every 50 ms, takes longer than a frame.
+    maxToRenderPerBatch: 1,
     updateCellsBatchingPeriod: 0,
     onViewableItemsChanged,
     contentContainerStyle: CONTENT,
