@@ -115,3 +115,13 @@ export function isTakeoutList(header: string[]): boolean {
   const hasGroups = keys.some((key) => KNOWN.get(key)?.meaning === 'group');
   return !hasGroups && TAKEOUT_LISTS.some((list) => list.every((key) => keys.includes(key)));
 }
+
+const TOTAL_LABELS = keysOf('total|totals|grand total|sum|合計|総計|計');
+/** With room for a currency or a unit on either side. */
+const AMOUNT = /^\D{0,4}\d[\d.,' ]*\D{0,4}$/;
+
+/** A label such as "Total", and beside it nothing but amounts. */
+export function isTotalRow(cells: string[]): boolean {
+  const [label = '', ...amounts] = cells.map(foldPhrase).filter(Boolean);
+  return TOTAL_LABELS.includes(headerKey(label)) && amounts.length > 0 && amounts.every((cell) => AMOUNT.test(cell));
+}

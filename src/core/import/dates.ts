@@ -9,17 +9,18 @@ const NAME_THEN_DAY = /([a-z]{3})[a-z]*\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})/i;
 const TIME = /(\d\d?):(\d\d)(?::(\d\d)(\.\d+)?)?\s*([ap]m)?\s*(Z|UTC|GMT)?(?:([+-])(\d\d):?(\d\d)?)?/i;
 
 const LAST_YEAR = 2200;
-const DAY_MS = 86_400_000;
-/** Spreadsheets count days from the end of 1899. */
-const SPREADSHEET_DAYS_BEFORE_1970 = 25_569;
+const DAY_SECONDS = 86_400;
+
+const tidy = (raw: string): string => raw.trim().slice(0, 64).normalize('NFKC');
 
 /**
- * A date in any common spelling, as an ISO string. `Date.parse` differs between engines for all but ISO dates.
- * 01/02/2024 is read only when `order` is given.
+ * A date in any common spelling, as an ISO string. 01/02/2024 is read only when `order` is given.
+ * `Date.parse` differs between engines for all but ISO dates. chrono-node guesses that order, reads no timestamps, and
+ * takes ten times as long without a JIT.
  */
 export function parseDate(raw: string, order?: DateOrder): string | undefined {
   const isTimestamp = /^\d{9,}$/.test(raw);
-  const text = isTimestamp ? raw : raw.trim().slice(0, 64).normalize('NFKC');
+  const text = isTimestamp ? raw : tidy(raw);
   const day = isTimestamp ? undefined : findDay(text, order);
   const time = day ? atTimeOfDay(day, text) : fromNumber(Number(text));
   const date = new Date(time);
@@ -28,7 +29,7 @@ export function parseDate(raw: string, order?: DateOrder): string | undefined {
 
 /** What a date such as 01/02/2024 shows about its column: an order, "either", or nothing for other spellings. */
 export function orderShownBy(raw: string): DateOrder | 'either' | undefined {
-  const match = YEAR_LAST.exec(raw.trim());
+  const match = YEAR_LAST.exec(tidy(raw));
   if (!match) return undefined;
   const [, first, separator, second] = match;
   if (Number(second) > 12) return 'monthFirst';
@@ -40,7 +41,12 @@ function fromNumber(value: number): number {
   if (value > 1e14) return value / 1000;
   if (value > 1e11) return value;
   if (value > 1e8) return value * 1000;
-  return value > 1e4 && value < 1e5 ? (value - SPREADSHEET_DAYS_BEFORE_1970) * DAY_MS : NaN;
+  return value > 1e4 && value < 1e5 ? fromSpreadsheetDays(value) : NaN;
+}
+
+/** Spreadsheets count days from 30 December 1899, with no zone and with a fraction that is a little off. */
+function fromSpreadsheetDays(days: number): number {
+  return new Date(1899, 11, 30 + Math.floor(days), 0, 0, Math.round((days % 1) * DAY_SECONDS)).getTime();
 }
 
 type Day = [year: number, month: number, day: number];

@@ -89,6 +89,7 @@ describe('a spreadsheet', () => {
     ['empty rows', `\n,,,,\n${CLEAN.replace('Pen', '\n,,,,\nPen')}\n\n`],
     ['a title', `My things, 2024\n\nExported on;Monday\n${CLEAN}`],
     ['a title that is a header word', `List,,,,\n${CLEAN}`],
+    ['a Markdown fence', `\`\`\`csv\n${CLEAN}\`\`\`\n`],
     ['UTF-16', bytes(`\ufeff${CLEAN}`, 'utf16le')],
     ['Windows-1252', bytes(CLEAN, 'latin1')],
   ])('gives the same result with %s', async (_, variant) => {
@@ -136,10 +137,27 @@ describe('a spreadsheet', () => {
     ]);
   });
 
+  it.each(['Total,,"$1,240.50"', ',TOTAL:,1 240', '合計,,１２４０円'])(
+    'makes neither an item nor a group of the closing row %s',
+    async (total) => {
+      const { items, groups, skipped } = await read(`name,room,price\nMug,Hall,40\n${total}\n\n`);
+      expect([items.length, groups, skipped]).toEqual([
+        1,
+        ['Hall'],
+        [[expect.stringMatching(/^#3/), 'import.totalRow']],
+      ]);
+    },
+  );
+
+  it('keeps a thing that is only named like a total', async () => {
+    expect(await names('name,room,price\nTotal,,3\nSum,Fridge,4')).toEqual(['Total', 'Sum']);
+    expect(await names('Mug\nTotal')).toEqual(['Mug', 'Total']);
+  });
+
   it('never guesses whether the day or the month comes first', async () => {
     const unsure = await read('name,date\nMug,01/02/2024');
     expect([unsure.items[0].createdAt, unsure.notices]).toEqual([undefined, ['import.ambiguousDates']]);
-    const settled = await read('name,date\nMug,01/02/2024\nPen,25/02/2024');
+    const settled = await read('name,date\nMug,01/02/2024\nPen,２５/０２/２０２４');
     expect([settled.items[0].createdAt, settled.notices]).toEqual([new Date(2024, 1, 1).toISOString(), []]);
     expect((await read('name,date\nMug,last spring')).items[0].description).toBe('date: last spring');
   });

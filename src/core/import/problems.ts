@@ -110,6 +110,10 @@ export function repeatedHeader(): Message {
   return /* i18n */ { id: 'import.repeatedHeader', message: 'It repeats the header.' };
 }
 
+export function totalRow(): Message {
+  return /* i18n */ { id: 'import.totalRow', message: 'It adds up the rows above.' };
+}
+
 export function textTooLong(limit: number): Message {
   return /* i18n */ {
     id: 'import.textTooLong',

@@ -1,7 +1,7 @@
 import { removeGuard } from '../export/csvCells';
 import { splitEscaped } from '../export/escapedList';
 import { createPacer, type TaskOptions } from '../task';
-import { headerLabel, headerRank, isTakeoutList, type Meaning } from './columns';
+import { headerLabel, headerRank, isTakeoutList, isTotalRow, type Meaning } from './columns';
 import { type DateOrder, orderShownBy, parseDate } from './dates';
 import { shorten } from './fitText';
 import { bodyOf, headerOf, isOwnExport, type Mapping } from './mapping';
@@ -34,7 +34,7 @@ export async function planTable(table: Table, mapping: Mapping, options: TaskOpt
   const reader = new RowReader(table, mapping);
   const body = bodyOf(table, mapping.hasHeader);
   for (let at = 0; at < body.length; at += 1) {
-    reader.read(body[at]);
+    reader.read(body[at], at === body.length - 1);
     options.onProgress?.(at, body.length);
     await pace();
   }
@@ -69,7 +69,7 @@ class RowReader {
     if (title) this.builder.notice(problems.titleRows(shorten(title, 200)));
   }
 
-  read({ number, cells }: Row): void {
+  read({ number, cells }: Row, isLast: boolean): void {
     const { builder, dialect, header } = this;
     const what = (): string => `#${number} ${describe(cells)}`;
     if (header.length > 1 && header.every((cell, at) => cell === cells[at])) {
@@ -78,6 +78,7 @@ class RowReader {
     if (cells.some((cell) => cell.length > MAX_ENTRY_LENGTH)) {
       return builder.skip(what(), problems.textTooLong(MAX_ENTRY_LENGTH));
     }
+    if (isLast && isTotalRow(cells)) return builder.skip(what(), problems.totalRow());
 
     const { values, createdAt } = this.sort(cells);
     const folder = builder.folderAt(values.group?.flatMap(dialect.path) ?? [], this.top);

@@ -14,6 +14,8 @@ const MAX_COLUMNS = 300;
 const MAX_ROW_LENGTH = 1024 * 1024;
 /** Excel's way of naming the separator, on a line of its own. */
 const SEPARATOR_HINT = /^"?sep=(.)"?\n/i;
+/** Around a table that was copied out of a chat or a Markdown page. */
+const CODE_FENCE = /^```\w*\s*$/;
 
 export interface Row {
   /** As a spreadsheet counts: from 1, empty rows included. */
@@ -49,7 +51,8 @@ export async function readTable(file: TextFile, opening: string, options: TaskOp
       count += 1;
       // Excel can pad each row with thousands of empty cells.
       if (filled(cells.splice(MAX_COLUMNS)) > 0) throw tooManyColumns(file.name, count, MAX_COLUMNS);
-      if (cells.some((cell) => cell.trim()) && !(hint && count === 1)) rows.push({ number: count, cells });
+      const isMarkup = (hint && count === 1) || (cells.length === 1 && CODE_FENCE.test(cells[0]));
+      if (!isMarkup && cells.some((cell) => cell.trim())) rows.push({ number: count, cells });
     }
     if (rows.length > MAX_ROWS + OPENING_ROWS) throw tooManyRows(file.name, MAX_ROWS);
     rest = rest.slice(meta.cursor);

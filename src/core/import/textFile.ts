@@ -20,7 +20,10 @@ export async function openTextFile(source: ByteSource, signal: AbortSignal | und
   return { name: source.name, encoding, pieces: (options) => withUnixLines(decode(source, encoding, options)) };
 }
 
-/** Excel saves in the system's code page and names it nowhere, so the app knows those of its two languages. */
+/**
+ * Excel saves in the system's code page and names it nowhere, so the app knows those of its two languages. chardet
+ * takes Shift-JIS for Western text where links outweigh the Japanese.
+ */
 async function findEncoding(source: ByteSource, signal: AbortSignal | undefined): Promise<Encoding> {
   const head = await source.read(0, 512);
   if (head[0] === 0xff && head[1] === 0xfe) return 'utf-16le';
