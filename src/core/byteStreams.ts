@@ -1,7 +1,8 @@
+// Async iterators stand in for web streams, which Hermes lacks.
 import type { ByteSink, ByteSource } from './ports/bytes';
 
 /** Small enough for a phone to parse or checksum within one frame or two. */
-export const SLICE_BYTES = 16 * 1024;
+const SLICE_BYTES = 16 * 1024;
 /** Large enough that the cost of a call into the file system does not matter. */
 const BLOCK_BYTES = 512 * 1024;
 

@@ -1,5 +1,6 @@
 import { type IDBPDatabase, openDB } from 'idb';
 import type { FolderRun } from '@/core/backup/folder';
+import { unlessDismissed } from '../browserDialogs';
 import { createFile, fileSource, namesIn, openFile } from '../documents/browserFile';
 import { folderGone, folderNeedsConsent } from './problems';
 import type { BackupFolders, ChosenFolder } from './types';
@@ -54,9 +55,7 @@ export const { canChooseFolder, chooseFolder, chosenFolder, forgetFolder }: Back
   canChooseFolder: 'showDirectoryPicker' in globalThis,
 
   async chooseFolder(name) {
-    const parent = await browser.showDirectoryPicker?.(WRITING).catch((error: unknown) => {
-      if (!(error instanceof DOMException && error.name === 'AbortError')) throw error;
-    });
+    const parent = browser.showDirectoryPicker && (await unlessDismissed(browser.showDirectoryPicker(WRITING)));
     if (!parent) return false;
     await parent.getDirectoryHandle(name, { create: true });
     await remember({ parent, name, lastRun: null });

@@ -1,6 +1,6 @@
 import { type Message, UserError } from '@/core/errors';
 
-export const MAX_PHOTO_MEGABYTES = 100;
+const MAX_PHOTO_MEGABYTES = 100;
 /** Above the 200 megapixels of the largest phone cameras. */
 export const MAX_PHOTO_MEGAPIXELS = 250;
 

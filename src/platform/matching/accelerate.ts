@@ -6,7 +6,7 @@ type Tensors = Record<string, Tensor>;
 const TOLERANCE = 1e-3;
 
 /** The largest distance between two outputs of one name, relative to the expected one's length. */
-export function relativeError(actual: Tensors, expected: Tensors): number {
+function relativeError(actual: Tensors, expected: Tensors): number {
   const errors = Object.entries(expected).map(([name, { data }]) => {
     const other = actual[name].data;
     let distance = 0;

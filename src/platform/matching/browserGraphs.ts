@@ -21,7 +21,7 @@ export async function openOnCpu(graph: string): Promise<InferenceSession> {
   return adaptSession(session, ort.Tensor);
 }
 
-export async function openOnGpu(graph: string): Promise<InferenceSession> {
+async function openOnGpu(graph: string): Promise<InferenceSession> {
   const gpuOrt = await import('onnxruntime-web/webgpu');
   Object.assign(gpuOrt.env.wasm, { wasmPaths: RUNTIME_FOLDER, numThreads: 1 });
   gpuOrt.env.logLevel = 'error';

@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState, Linking, Share } from 'react-native';
 
 import type { PickedPhoto } from '@/core/ports/imaging';
+import { createSerial } from '@/core/serial';
 import { captureException } from '@/platform/monitoring';
 
 import { isShareLink } from './systemLink';
@@ -45,7 +46,7 @@ async function collectShare(): Promise<IncomingShare | null> {
 }
 
 /** The copies are originals, location included, so they do not outlive the run that took them in. */
-function emptyInbox(): void {
+async function emptyInbox(): Promise<void> {
   if (inbox().exists) inbox().delete();
 }
 
@@ -53,11 +54,11 @@ export const useIncomingShares: UseIncomingShares = (handler) => {
   const deliver = useEffectEvent(handler);
   useEffect(() => {
     // One share raises both events. Taking turns lets the second find it already cleared.
-    let turn = Promise.resolve().then(emptyInbox).catch(captureException);
+    const inTurn = createSerial();
+    inTurn(emptyInbox).catch(captureException);
     const check = (): void => {
-      turn = turn
-        .then(collectShare)
-        .then((share) => void (share && deliver(share)))
+      inTurn(collectShare)
+        .then((share) => share && deliver(share))
         .catch(captureException);
     };
     const subscriptions = [

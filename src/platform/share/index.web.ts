@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { unlessDismissed } from '../browserDialogs';
 import type { IncomingShare, ShareText, UseIncomingShares } from './types';
 
 const isTextField = (target: EventTarget | null): boolean =>
@@ -63,11 +64,5 @@ export const shareText: ShareText = async ({ title, text }) => {
     await navigator.clipboard.writeText(text);
     return 'copied';
   }
-  try {
-    await navigator.share({ title, text });
-    return 'shared';
-  } catch (error) {
-    if (error instanceof DOMException && error.name === 'AbortError') return 'cancelled';
-    throw error;
-  }
+  return (await unlessDismissed(navigator.share({ title, text }))) === null ? 'cancelled' : 'shared';
 };

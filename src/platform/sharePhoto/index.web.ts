@@ -1,4 +1,5 @@
 import { readPhotoBlob } from '@/platform/files/browserFiles';
+import { unlessDismissed } from '../browserDialogs';
 import type { PhotoSharing } from './types';
 
 const asFile = (parts: Blob[]): File => new File(parts, 'photo.jpg', { type: 'image/jpeg' });
@@ -6,10 +7,6 @@ const asFile = (parts: Blob[]): File => new File(parts, 'photo.jpg', { type: 'im
 export const { photoSupport, sharePhoto }: PhotoSharing = {
   photoSupport: () => (navigator.canShare?.({ files: [asFile([])] }) ? 'with-text' : 'none'),
   async sharePhoto({ file, title, text }) {
-    try {
-      await navigator.share({ title, text, files: [asFile([await readPhotoBlob(file)])] });
-    } catch (error) {
-      if (!(error instanceof DOMException && error.name === 'AbortError')) throw error;
-    }
+    await unlessDismissed(navigator.share({ title, text, files: [asFile([await readPhotoBlob(file)])] }));
   },
 };
