@@ -10,9 +10,7 @@ const esModules = [
   'dom.*',
   'entities',
   'fast-check',
-  'fast-png',
   'htmlparser2',
-  'iobuffer',
   'pure-rand',
 ];
 
