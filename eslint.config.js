@@ -8,11 +8,18 @@ const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 const layer = (name) => [`@/${name}/*`, `**/../${name}/*`];
 const frameworks = ['react', 'react-native', 'react-native-*', 'expo', 'expo-*'];
 
-/** Imports point one way: app > features > ui, data and platform > core. */
+const tools = ['test', 'e2e', 'bench', 'script', 'model'].map((name) => `**/../${name}/*`);
+
+/** Imports point one way: app > features > ui, data and platform > core. Nothing that ships imports a tool. */
 const forbid = (folder, group) => ({
-  files: [`src/${folder}/**`],
+  files: [`${folder}/**`],
   ignores: tests,
-  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message: 'See docs/architecture.md.' }] }] },
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: [{ group: [...group, ...tools], message: 'See docs/architecture.md.' }] },
+    ],
+  },
 });
 
 module.exports = defineConfig([
@@ -80,8 +87,17 @@ module.exports = defineConfig([
       ],
     },
   },
-  forbid('core', [...['data', 'platform', 'features', 'ui'].flatMap(layer), ...frameworks, 'rxdb', 'rxdb/*', 'node:*']),
-  forbid('data', [...['platform', 'features', 'ui'].flatMap(layer), ...frameworks, 'node:*']),
-  forbid('platform', ['data', 'features', 'ui'].flatMap(layer)),
-  forbid('ui', ['data', 'features'].flatMap(layer)),
+  forbid('src/core', [
+    ...['data', 'platform', 'features', 'ui'].flatMap(layer),
+    ...frameworks,
+    'rxdb',
+    'rxdb/*',
+    'node:*',
+  ]),
+  forbid('src/data', [...['platform', 'features', 'ui'].flatMap(layer), ...frameworks, 'node:*']),
+  forbid('src/platform', ['data', 'features', 'ui'].flatMap(layer)),
+  forbid('src/ui', ['data', 'features'].flatMap(layer)),
+  forbid('src/features', []),
+  forbid('app', ['core', 'data', 'ui'].flatMap(layer)),
+  forbid('model', ['data', 'platform', 'features', 'ui'].flatMap(layer)),
 ]);
