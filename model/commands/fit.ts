@@ -37,5 +37,5 @@ run(async () => {
   if (values['dry-run']) return;
   await saveFit(await fitWhitening(observed), fitCalibration(trials));
   await buildModel();
-  console.log('Saved the fit. Features made before it no longer compare: raise algoVersion before you release it.');
+  console.log('Saved the fit. Features made before it no longer compare: raise ALGO_VERSIONS before a release.');
 });

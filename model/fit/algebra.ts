@@ -23,7 +23,7 @@ export function toRows(flat: Float32Array, length: number): Rows {
   return Array.from({ length: flat.length / length }, (_, i) => flat.subarray(i * length, (i + 1) * length));
 }
 
-/** The transpose of `a`, times `b`. */
+/** The transpose of `a`, times `b`. ONNX Runtime multiplies natively, and ml-matrix would in JavaScript. */
 export async function crossProduct(a: Rows, b: Rows): Promise<Rows> {
   const tensor = (rows: Rows) => ({ data: flatten(rows), dims: [rows.length, rows[0].length] });
   const output = await (await (product ??= openSession(productGraph()))).run({ a: tensor(a), b: tensor(b) });

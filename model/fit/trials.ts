@@ -22,7 +22,7 @@ export interface Trial {
 }
 
 /** Each set is cut into runs of neighbouring names, which keeps a brand's look-alike cartons in one fold. */
-export function foldsOf(items: CollectionItem[]): number[] {
+function foldsOf(items: CollectionItem[]): number[] {
   return items.map((item) => {
     const set = items.filter(({ name }) => setOf(name) === setOf(item.name));
     return Math.floor((FOLDS.length * set.indexOf(item)) / set.length);

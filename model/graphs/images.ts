@@ -3,7 +3,7 @@ import { END, Graph, type Value } from '../onnx';
 const MOST_GAIN = 4;
 
 /** Resizes the last two of four axes, averaging over all the pixels that each new one covers. */
-export function resized(g: Graph, image: Value, size: Value | number[]): Value {
+function resized(g: Graph, image: Value, size: Value | number[]): Value {
   const sizes = g.concat([g.shape(image, 0, 2), size], 0);
   return g.op('Resize', [image, '', '', sizes], { mode: 'cubic', antialias: 1, cubic_coeff_a: { float: -0.5 } });
 }

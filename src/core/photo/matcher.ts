@@ -25,7 +25,6 @@ export interface PhotoMatch {
 }
 
 export interface Matcher {
-  readonly algoVersion: number;
   /** Photos are shrunk, never enlarged, to this long edge before they are passed in. */
   readonly inputEdge: number;
   describe(photo: Pixels): Promise<PhotoFeatures>;

@@ -22,7 +22,6 @@ function bestCosine(turns: Float32Array[], vectors: Float32Array, row: number): 
 export function createBasicMatcher(): Matcher {
   const table = new VectorTable(DESCRIPTOR_LENGTH * Float32Array.BYTES_PER_ELEMENT);
   return {
-    algoVersion: 1,
     inputEdge: 128,
     describe: async (photo) => ({
       vector: new Uint8Array(gradientHistograms(normalizedGray(photo)).buffer),

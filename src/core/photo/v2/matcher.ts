@@ -46,7 +46,6 @@ export async function createLearnedMatcher(open: OpenGraph): Promise<Matcher> {
   const graphs = await openGraphs(open);
   const table = new VectorTable(VECTOR_LENGTH);
   return {
-    algoVersion: 2,
     inputEdge: INPUT_EDGE,
     async describe(photo) {
       const features = await savedFeatures(graphs.embed, await observe(graphs, photo, SAVED_VIEWS));

@@ -46,7 +46,10 @@ const ROW = UNKNOWNS + 1;
 /** Brings positions near 1, so that the equations are well conditioned. */
 const UNIT = 200;
 
-/** Solves normal equations in place. They are positive definite, so no pivoting is needed. */
+/**
+ * Solves normal equations in place. They are positive definite, so no pivoting is needed. A search does this up to
+ * five times for each candidate, and without a JIT a matrix library takes longer.
+ */
 function solve(system: Float64Array): number[] {
   for (let pivot = 0; pivot < UNKNOWNS; pivot++) {
     for (let row = 0; row < UNKNOWNS; row++) {
