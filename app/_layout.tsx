@@ -1,2 +1,2 @@
-export { RootLayout as default } from '@/features/app/RootLayout';
-export { CrashScreen as ErrorBoundary } from '@/features/app/CrashScreen';
+export { RootLayout as default } from '@/features/shell/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/features/shell/CrashScreen';

@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import Folder from 'lucide-react-native/icons/folder';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { useGroup } from '@/features/nodes/useGroup';
-import { pickGroup } from '@/features/picker/pickGroup';
+import { pickGroup } from '@/features/nodes/picker/pickGroup';
 import { shortPath } from '@/features/nodes/shortPath';
+import { useGroup } from '@/features/nodes/useGroup';
 import { attempt } from '@/ui/feedback';
 import { Row, Section } from '@/ui/Section';
 

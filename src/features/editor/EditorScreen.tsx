@@ -8,7 +8,7 @@ import { getSettings } from '@/data/settings';
 import type { Store } from '@/data/store';
 import { MissingScreen } from '@/features/app/MissingScreen';
 import { useStore } from '@/features/app/services';
-import { storePhoto } from '@/features/intake/storePhoto';
+import { storePhoto } from '@/features/photos/storePhoto';
 import { Screen } from '@/ui/Screen';
 import { useLive } from '@/ui/useLive';
 import { blankDraft } from './drafts';

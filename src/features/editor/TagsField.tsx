@@ -6,11 +6,11 @@ import { defer } from 'rxjs';
 import { popularTags } from '@/data/queries';
 import type { Store } from '@/data/store';
 import { useStore } from '@/features/app/services';
+import { offerTags, splitTags } from '@/features/nodes/tags';
 import { Chip } from '@/ui/Chip';
 import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/theme';
 import { useLive } from '@/ui/useLive';
-import { offerTags, splitTags } from './tags';
 
 interface Props extends Omit<ComponentProps<typeof TextField>, 'label'> {
   tags: string[];

@@ -8,16 +8,16 @@ import type { Store } from '@/data/store';
 import { groupAddress } from '@/features/app/addresses';
 import { useStore } from '@/features/app/services';
 import { openEditorWith, openFilledEditor } from '@/features/editor/openEditor';
-import { pickGroup } from '@/features/picker/pickGroup';
+import { pickGroup } from '@/features/nodes/picker/pickGroup';
+import { addManyPhotos } from '@/features/photos/addManyPhotos';
+import type { Errand } from '@/features/photos/askForPhotos';
+import { offerToOpenScreen } from '@/features/photos/photoReceiver';
 import { openPhotoSearch } from '@/features/search/searches';
 import { pendingPhotos } from '@/platform/picker';
 import { readNote } from '@/platform/session';
 import { useIncomingShares } from '@/platform/share';
 import type { IncomingShare } from '@/platform/share/types';
 import { attempt } from '@/ui/feedback';
-import { addManyPhotos } from './addManyPhotos';
-import type { Errand } from './askForPhotos';
-import { offerToOpenScreen } from './photoReceiver';
 import { itemTextFromShare } from './sharedText';
 
 async function lastDestination(store: Store): Promise<string> {

@@ -8,15 +8,15 @@ import { trashNodes } from '@/data/actions/trash';
 import { countContents, getNode } from '@/data/queries';
 import type { Store } from '@/data/store';
 import { useStore } from '@/features/app/services';
-import { splitTags } from '@/features/editor/tags';
-import { pickGroup } from '@/features/picker/pickGroup';
 import { confirm } from '@/ui/confirm';
 import { ask } from '@/ui/dialogs';
 import { showDone } from '@/ui/feedback';
 import { briefName } from '@/ui/format';
 import { Sheet } from '@/ui/Sheet';
 import { NameForm, type NameFormProps } from './NameForm';
+import { pickGroup } from './picker/pickGroup';
 import { describeCounts } from './summaries';
+import { splitTags } from './tags';
 
 /** Each asks what it must, does the work, and resolves to whether it was done. */
 export interface NodeActions {

@@ -11,7 +11,7 @@ import { updateSettings } from '@/data/settings';
 import { groupAddress } from '@/features/app/addresses';
 import { useSettings, useStore } from '@/features/app/services';
 import { useOpenEditor } from '@/features/editor/useOpenEditor';
-import { usePhotoReceiver } from '@/features/intake/photoReceiver';
+import { usePhotoReceiver } from '@/features/photos/photoReceiver';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { attempt, describeError } from '@/ui/feedback';

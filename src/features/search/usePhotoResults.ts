@@ -6,7 +6,7 @@ import { ModelUnavailable, type PhotoHit } from '@/data/photoSearch/service';
 import { getImages, getNode, getPath } from '@/data/queries';
 import type { Store } from '@/data/store';
 import { usePhotoSearch, useStore } from '@/features/app/services';
-import { storePhoto } from '@/features/intake/storePhoto';
+import { storePhoto } from '@/features/photos/storePhoto';
 import { captureException } from '@/platform/monitoring';
 import { attempt } from '@/ui/feedback';
 import type { PhotoQuery } from './searches';

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useCallback } from 'react';
 import type { PickedPhoto } from '@/core/ports/imaging';
 import { usePhotoSearch, useStore } from '@/features/app/services';
-import { askForPhotos } from '@/features/intake/askForPhotos';
+import { askForPhotos } from '@/features/photos/askForPhotos';
 import { openPhotoSearch } from './searches';
 
 export async function askForSearchPhoto(originGroupId: string): Promise<PickedPhoto | undefined> {

@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { useStore } from '@/features/app/services';
 import { Button } from '@/ui/Button';
 import { attempt } from '@/ui/feedback';
 import { Notice } from '@/ui/Notice';
-import { useStore } from '../app/services';
 import { type AutomaticBackup, chooseBackupFolder, describeFailure, retryAutomaticBackup } from './automaticBackup';
 
 interface Props {

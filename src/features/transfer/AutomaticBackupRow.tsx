@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import FolderSync from 'lucide-react-native/icons/folder-sync';
 import type { ReactElement } from 'react';
+import { useStore } from '@/features/app/services';
 import { attempt } from '@/ui/feedback';
 import { offer } from '@/ui/menu';
 import { Row } from '@/ui/Section';
-import { useStore } from '../app/services';
 import {
   type AutomaticBackup,
   chooseBackupFolder,

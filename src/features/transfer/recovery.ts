@@ -1,12 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { randomUUID } from 'expo-crypto';
 import { openStore } from '@/data/store';
+import { describeCounts } from '@/features/nodes/summaries';
 import { openDatabase, replaceDatabase } from '@/platform/database';
 import { files } from '@/platform/files';
 import { confirm } from '@/ui/confirm';
-import { describeCounts } from '../nodes/summaries';
-import { pickAndRestore } from './restore';
 import { loadJobs } from './loadJobs';
+import { pickAndRestore } from './restore';
 import { backupPage, describePhotosLeftOut, writeFile } from './saveFile';
 
 export async function saveWhatCanBeRead(): Promise<void> {

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useStore } from '@/features/app/services';
 import { sweepOutgoing } from '@/platform/documents';
 import { captureException } from '@/platform/monitoring';
-import { useStore } from '../app/services';
 import { runAutomaticBackup, showChosenFolder, stopAutomaticBackup } from './automaticBackup';
 
 /** The first screen gets the database to itself. */

@@ -4,9 +4,9 @@ import Table from 'lucide-react-native/icons/table';
 import { useCallback } from 'react';
 import { getNode } from '@/data/queries';
 import type { Store } from '@/data/store';
+import { useStore } from '@/features/app/services';
 import { attempt } from '@/ui/feedback';
 import { choose } from '@/ui/menu';
-import { useStore } from '../app/services';
 import { loadJobs } from './loadJobs';
 import { writeFile } from './saveFile';
 

@@ -3,11 +3,11 @@ import { useLingui } from '@lingui/react/macro';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { describeCounts } from '@/features/nodes/summaries';
 import { say } from '@/ui/feedback';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { describeCounts } from '../../nodes/summaries';
 import type { PendingImport } from './useImport';
 
 export function FileSummary({ pending: { preview, summary, fresh } }: { pending: PendingImport }): ReactElement {

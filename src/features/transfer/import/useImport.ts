@@ -7,11 +7,11 @@ import type { ImportPreview, Sheet } from '@/core/import/importFile';
 import type { Mapping } from '@/core/import/mapping';
 import type { PlanSummary } from '@/core/import/summary';
 import type { TaskOptions } from '@/core/task';
+import { useStore } from '@/features/app/services';
+import { describeCounts } from '@/features/nodes/summaries';
 import { pickFiles } from '@/platform/documents';
 import { say, showDone } from '@/ui/feedback';
 import { withProgress } from '@/ui/withProgress';
-import { useStore } from '../../app/services';
-import { describeCounts } from '../../nodes/summaries';
 import { type Jobs, loadJobs } from '../loadJobs';
 
 export interface PendingImport {

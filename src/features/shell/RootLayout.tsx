@@ -3,6 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ServicesContext, SettingsContext } from '@/features/app/services';
+import { useCollection } from '@/features/app/useCollection';
 import { RecoveryScreen } from '@/features/transfer/RecoveryScreen';
 import { DialogHost } from '@/ui/dialogs';
 import { Screen } from '@/ui/Screen';
@@ -11,8 +13,6 @@ import { ToastHost } from '@/ui/toasts';
 import { ElsewhereScreen } from './ElsewhereScreen';
 import { LanguageProvider } from './LanguageProvider';
 import { Navigator } from './Navigator';
-import { ServicesContext, SettingsContext } from './services';
-import { useCollection } from './useCollection';
 
 void SplashScreen.preventAutoHideAsync();
 

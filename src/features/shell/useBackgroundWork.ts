@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { runUpkeep } from '@/data/upkeep';
+import { usePhotoSearch, useStore } from '@/features/app/services';
 import { requestPersistence } from '@/platform/files';
 import { captureException } from '@/platform/monitoring';
 import { describeError } from '@/ui/feedback';
 import { showToast } from '@/ui/toasts';
-import { usePhotoSearch, useStore } from './services';
 
 /** The first screen gets the database to itself. */
 const UPKEEP_DELAY_MS = 2000;

@@ -6,15 +6,15 @@ import { defer } from 'rxjs';
 import { createGroup } from '@/data/actions/nodes';
 import { getNode, moveProblem } from '@/data/queries';
 import { useSettings, useStore } from '@/features/app/services';
-import { Breadcrumb } from '@/features/nodes/Breadcrumb';
-import { NameForm } from '@/features/nodes/NameForm';
-import { useGroup } from '@/features/nodes/useGroup';
 import { Button } from '@/ui/Button';
 import { ButtonRow } from '@/ui/ButtonRow';
 import { say } from '@/ui/feedback';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { useLive } from '@/ui/useLive';
+import { Breadcrumb } from '../Breadcrumb';
+import { NameForm } from '../NameForm';
+import { useGroup } from '../useGroup';
 import { Subgroups } from './Subgroups';
 
 export interface PickerRequest {

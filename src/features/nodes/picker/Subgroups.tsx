@@ -3,13 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, VirtualizedList } from 'react-native';
 import type { TreeNode } from '@/core/records';
-import { Child } from '@/features/nodes/Child';
-import { NodeLabel, useRowHeight } from '@/features/nodes/NodeLabel';
-import { useChildren } from '@/features/nodes/useChildren';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { Child } from '../Child';
+import { NodeLabel, useRowHeight } from '../NodeLabel';
+import { useChildren } from '../useChildren';
 
 interface Props {
   group: TreeNode;
