@@ -44,6 +44,17 @@ test('a bad file names its cause, and a spreadsheet’s columns can be changed',
   await app.expectRows(['マグ']);
 });
 
+test('an imported tag keeps its comma when the tags are edited', async ({ app }) => {
+  await importFile(app, textFile('tea.csv', 'name,tags,group\nTea house,"Kyoto\\, Japan",Travel\n'));
+  await app.open('Travel', 'Tea house');
+  await expect(app.button('Kyoto, Japan')).toBeVisible();
+  await app.press('Edit');
+  await app.field('Tags').press('End');
+  await app.field('Tags').pressSequentially(', tea');
+  await app.press('Save');
+  await expect(app.button(/^(Kyoto|Japan|tea)/)).toHaveText(['Kyoto, Japan', 'tea']);
+});
+
 test('a large import shows progress, and Cancel leaves nothing', async ({ app }) => {
   const rows = Array.from({ length: 60_000 }, (_, at) => `Link ${at},https://example.com/${at}`);
   await previewFile(app, textFile('many.csv', ['title,url', ...rows].join('\n')));

@@ -6,7 +6,7 @@ import { defer } from 'rxjs';
 import { popularTags } from '@/data/queries';
 import type { Store } from '@/data/store';
 import { useStore } from '@/features/app/services';
-import { offerTags, splitTags } from '@/features/nodes/tags';
+import { joinTags, offerTags, splitTags } from '@/features/nodes/tags';
 import { Chip } from '@/ui/Chip';
 import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/theme';
@@ -27,7 +27,7 @@ async function knownTags(store: Store): Promise<string[]> {
 export function TagsField({ tags, onChangeTags, ...field }: Props): ReactElement {
   const { t } = useLingui();
   const store = useStore();
-  const [text, setText] = useState(tags.join(', '));
+  const [text, setText] = useState(joinTags(tags));
   const known = useLive(useMemo(() => defer(() => knownTags(store)), [store]));
   const offers = offerTags(text, known ?? []).slice(0, SUGGESTIONS);
 
