@@ -39,10 +39,7 @@ test('checks the text by visible characters, and a double tap on Save makes one 
 
   await app.field('Name').fill(family.repeat(80));
   await app.field('Description').fill('');
-  await app.button('Save').evaluate((button: HTMLElement) => {
-    button.click();
-    button.click();
-  });
+  await app.doubleTap(app.button('Save'));
   await app.expectRows([family.repeat(80)]);
 });
 

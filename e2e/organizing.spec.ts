@@ -160,6 +160,15 @@ test('a result is highlighted as row 5,000, and Back returns to the results', as
   await expect(app.results).toHaveText([/Link 5000/]);
 });
 
+test('a double tap opens one screen', async ({ app }) => {
+  await app.addGroup('Shelf');
+  for (const control of [app.row('Shelf'), app.button('Search'), app.button('Settings')]) {
+    await app.doubleTap(control);
+    await app.press('Back');
+    await expect(app.title).toHaveText('Favorites');
+  }
+});
+
 test('an address that leads nowhere says so', async ({ app, page }) => {
   await page.goto('/group/gone');
   await app.press('Go to Home');

@@ -56,6 +56,14 @@ export class App {
     return this.button(name).click();
   }
 
+  /** Both taps land before the screen can change. */
+  doubleTap(control: Locator) {
+    return control.evaluate((element: HTMLElement) => {
+      element.click();
+      element.click();
+    });
+  }
+
   /** Presses a button in the open sheet. */
   choose(name: string | RegExp) {
     return this.button(name, this.dialog).click();

@@ -11,6 +11,7 @@ import { attempt } from '@/ui/feedback';
 import { briefName } from '@/ui/format';
 import { Notice } from '@/ui/Notice';
 import { space } from '@/ui/theme';
+import { useSingleVisit } from '@/ui/useSingleVisit';
 import { confirmDiscard } from './confirmDiscard';
 import { editorAddress } from './openEditor';
 
@@ -18,6 +19,7 @@ import { editorAddress } from './openEditor';
 export function DraftNotice(): ReactElement | null {
   const { t } = useLingui();
   const store = useStore();
+  const visit = useSingleVisit();
   const [draft, setDraft] = useState<ItemDraft>();
   const look = useCallback(async () => setDraft((await listDrafts(store)).at(0)), [store]);
   useFocusEffect(
@@ -44,7 +46,7 @@ export function DraftNotice(): ReactElement | null {
       <Button
         kind="plain"
         label={t`Continue`}
-        onPress={() => router.push(editorAddress({ id: draft.id, group: draft.parentId, reveal: '1' }))}
+        onPress={() => visit(() => router.push(editorAddress({ id: draft.id, group: draft.parentId, reveal: '1' })))}
       />
     </Notice>
   );

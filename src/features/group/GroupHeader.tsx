@@ -9,6 +9,7 @@ import { groupAddress, searchAddress } from '@/features/app/addresses';
 import { useSettings } from '@/features/app/services';
 import { BackButton, goBack, Header } from '@/ui/Header';
 import { IconButton } from '@/ui/IconButton';
+import { useSingleVisit } from '@/ui/useSingleVisit';
 
 interface Props {
   group: TreeNode;
@@ -20,12 +21,15 @@ interface Props {
 export function GroupHeader({ group, fromResult, onMore }: Props): ReactElement {
   const { t } = useLingui();
   const { rootId } = useSettings();
+  const visit = useSingleVisit();
   const isHome = group.id === rootId;
   const back = <BackButton onPress={() => goBack(groupAddress(isHome ? rootId : group.parentId, rootId))} />;
   return (
     <Header title={isHome ? t`Favorites` : group.name} leading={isHome && !fromResult ? null : back}>
-      <IconButton glyph={Search} label={t`Search`} onPress={() => router.push(searchAddress(group.id))} />
-      {isHome && <IconButton glyph={Settings} label={t`Settings`} onPress={() => router.push('/settings')} />}
+      <IconButton glyph={Search} label={t`Search`} onPress={() => visit(() => router.push(searchAddress(group.id)))} />
+      {isHome && (
+        <IconButton glyph={Settings} label={t`Settings`} onPress={() => visit(() => router.push('/settings'))} />
+      )}
       <IconButton glyph={Ellipsis} label={t`More`} onPress={onMore} />
     </Header>
   );

@@ -18,6 +18,7 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { attempt } from '@/ui/feedback';
 import { Screen } from '@/ui/Screen';
+import { useSingleVisit } from '@/ui/useSingleVisit';
 import { useStableCallback } from '@/ui/useStableCallback';
 import { DragGhost } from './drag/DragGhost';
 import { FloatingButtons } from './FloatingButtons';
@@ -57,6 +58,7 @@ export function GroupView({ placed, result }: Props): ReactElement {
   const { listRef, onSegment } = dropZones;
   const [nudged, setNudged] = useState<{ id: string; position: number } | null>(null);
   const openAncestor = useOpenAncestor();
+  const visit = useSingleVisit();
   const searchByPhoto = useSearchByPhoto();
   const menus = useGroupMenus({
     group,
@@ -70,8 +72,7 @@ export function GroupView({ placed, result }: Props): ReactElement {
 
   const onPress = useStableCallback((node: TreeNode) => {
     if (selecting) selection.toggle(node.id);
-    // A second tap while the next screen slides in must not open it again.
-    else if (focused) router.push(node.type === 'group' ? groupAddress(node.id, rootId) : itemAddress(node.id));
+    else visit(() => router.push(node.type === 'group' ? groupAddress(node.id, rootId) : itemAddress(node.id)));
   });
   const onMore = useStableCallback((node: TreeNode, position: number) => {
     setNudged(null);
@@ -138,7 +139,11 @@ export function GroupView({ placed, result }: Props): ReactElement {
               }
             >
               {isHome && (
-                <Button kind="plain" label={t`Bring in bookmarks or a list`} onPress={() => router.push('/import')} />
+                <Button
+                  kind="plain"
+                  label={t`Bring in bookmarks or a list`}
+                  onPress={() => visit(() => router.push('/import'))}
+                />
               )}
             </EmptyState>
           ) : group.layout === 'grid' ? (

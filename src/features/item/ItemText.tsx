@@ -14,6 +14,7 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { space, TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { useSingleVisit } from '@/ui/useSingleVisit';
 import { FullText } from './FullText';
 import { LinkCard, LinkedText } from './Links';
 
@@ -24,6 +25,7 @@ export function ItemText({ item, path }: { item: TreeNode; path: TreeNode[] }): 
   const { t } = useLingui();
   const store = useStore();
   const { rootId } = useSettings();
+  const visit = useSingleVisit();
   const { id, parentId, name, description, link, tags, fullText } = item;
   const place = formatPath(path);
   const date = formatDate(item.createdAt);
@@ -36,7 +38,7 @@ export function ItemText({ item, path }: { item: TreeNode; path: TreeNode[] }): 
         <Touchable
           feedback="fade"
           aria-label={t`Show in ${place}`}
-          onPress={() => router.push(groupAddress(parentId, rootId, id))}
+          onPress={() => visit(() => router.push(groupAddress(parentId, rootId, id)))}
           style={styles.path}
         >
           <Icon glyph={Folder} size={16} />
@@ -50,7 +52,7 @@ export function ItemText({ item, path }: { item: TreeNode; path: TreeNode[] }): 
       {tags.length > 0 && (
         <View style={styles.tags}>
           {tags.map((tag) => (
-            <Chip key={tag} glyph={Tag} label={tag} onPress={() => openTagSearch(store, rootId, tag)} />
+            <Chip key={tag} glyph={Tag} label={tag} onPress={() => visit(() => openTagSearch(store, rootId, tag))} />
           ))}
         </View>
       )}

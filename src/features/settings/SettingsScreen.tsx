@@ -19,6 +19,7 @@ import { Header } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
 import { Row, Section } from '@/ui/Section';
 import { useLive } from '@/ui/useLive';
+import { useSingleVisit } from '@/ui/useSingleVisit';
 import { PhotoIndexSection, SensitivitySection } from './PhotoSearchSections';
 
 function LanguageSection(): ReactElement {
@@ -48,6 +49,7 @@ function LanguageSection(): ReactElement {
 function CollectionSection(): ReactElement {
   const { t } = useLingui();
   const store = useStore();
+  const visit = useSingleVisit();
   const totals = useLive(useMemo(() => watchTotals(store), [store]));
   const bytes = useLive(useMemo(() => watchTotals(store).pipe(switchMap(() => getStorageBytes(store))), [store]));
   const nodes = describeCounts(totals?.groups ?? 0, totals?.items ?? 0);
@@ -60,13 +62,14 @@ function CollectionSection(): ReactElement {
         detail={t`${nodes}, ${photos}`}
         value={bytes === undefined ? undefined : formatBytes(bytes)}
       />
-      <Row leads glyph={Trash} label={t`Recently deleted`} onPress={() => router.push('/trash')} />
+      <Row leads glyph={Trash} label={t`Recently deleted`} onPress={() => visit(() => router.push('/trash'))} />
     </Section>
   );
 }
 
 export function SettingsScreen(): ReactElement {
   const { t } = useLingui();
+  const visit = useSingleVisit();
   return (
     <Screen scroll header={<Header title={t`Settings`} />}>
       <SensitivitySection />
@@ -77,7 +80,7 @@ export function SettingsScreen(): ReactElement {
       <AdPrivacySection />
       <Section title={t`About`}>
         <Row label={t`Version`} value={Constants.expoConfig?.version} />
-        <Row leads label={t`Open-source licenses`} onPress={() => router.push('/licenses')} />
+        <Row leads label={t`Open-source licenses`} onPress={() => visit(() => router.push('/licenses'))} />
       </Section>
     </Screen>
   );

@@ -16,6 +16,7 @@ import { formatDate } from '@/ui/format';
 import { Notice } from '@/ui/Notice';
 import { Row, Section } from '@/ui/Section';
 import { useLive } from '@/ui/useLive';
+import { useSingleVisit } from '@/ui/useSingleVisit';
 import { automaticBackup$ } from './automaticBackup';
 import { AutomaticBackupFailure } from './AutomaticBackupFailure';
 import { AutomaticBackupRow } from './AutomaticBackupRow';
@@ -30,6 +31,7 @@ export function TransferSection(): ReactElement {
   const store = useStore();
   const { rootId, lastBackupAt } = useSettings();
   const exportGroup = useExportGroup();
+  const visit = useSingleVisit();
   const automatic = useLive(automaticBackup$) ?? automaticBackup$.value;
   const persistent = useLive(persistent$);
   const date = lastBackupAt && formatDate(lastBackupAt);
@@ -68,7 +70,7 @@ export function TransferSection(): ReactElement {
           glyph={FileDown}
           label={t`Import`}
           detail={t`Bookmarks, spreadsheets and saved places`}
-          onPress={() => router.push('/import')}
+          onPress={() => visit(() => router.push('/import'))}
         />
         <Row
           glyph={FileUp}

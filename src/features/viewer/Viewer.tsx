@@ -22,6 +22,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Photo } from '@/ui/Photo';
 import { Text } from '@/ui/Text';
 import { makeStyles, radius, space } from '@/ui/theme';
+import { useSingleVisit } from '@/ui/useSingleVisit';
 import { MAX_ZOOM, useZoomControls } from './useZoomControls';
 
 interface Props {
@@ -39,6 +40,7 @@ export function Viewer({ item, images, start }: Props): ReactElement {
   const styles = useStyles();
   const store = useStore();
   const focused = useIsFocused();
+  const visit = useSingleVisit();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [index, setIndex] = useState(start);
@@ -87,7 +89,7 @@ export function Viewer({ item, images, start }: Props): ReactElement {
           glyph={ScanSearch}
           color="onPhoto"
           label={t`Find similar`}
-          onPress={() => openSimilar(store, item, images[index])}
+          onPress={() => visit(() => openSimilar(store, item, images[index]))}
           style={styles.glass}
         />
       </View>
