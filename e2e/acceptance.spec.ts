@@ -201,9 +201,14 @@ test.describe(() => {
 });
 
 test('11. Japanese interface', async ({ app, page }) => {
+  await app.addGroup('Shelf');
   await app.press('Settings');
   await page.getByRole('radio', { name: '日本語' }).click();
+  await app.press('戻る');
+  await expect(app.row('Shelf')).toContainText('アイテム0件');
+  await app.press('設定');
   await expect(app.title).toHaveText('設定');
+  await expect(page).toHaveURL('/settings');
   await app.restart();
   await expect(app.text('写真の索引を作り直す')).toBeVisible();
   const labels = await page.getByRole('main').ariaSnapshot();

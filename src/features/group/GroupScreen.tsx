@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { defer, of } from 'rxjs';
@@ -18,6 +19,7 @@ async function locate(store: Store, groupId: string, id: string): Promise<{ id: 
 
 /** Home, and a group at any depth. */
 export function GroupScreen(): ReactElement {
+  const { i18n } = useLingui();
   const store = useStore();
   const { rootId } = useSettings();
   const { id = rootId, highlight } = useLocalSearchParams<{ id?: string; highlight?: string }>();
@@ -27,5 +29,6 @@ export function GroupScreen(): ReactElement {
   );
   if (placed === null) return <MissingScreen />;
   if (placed === undefined || result === undefined) return <Screen />;
-  return <GroupView key={`${id} ${highlight}`} placed={placed} result={result} />;
+  // Rows are memoized, and would keep the words of the last language.
+  return <GroupView key={`${id} ${highlight} ${i18n.locale}`} placed={placed} result={result} />;
 }
