@@ -9,6 +9,8 @@ test('the picker moves a group, refuses its own subtree, creates a group, and Un
   await expect(app.button('Move here')).toBeDisabled();
   await app.choose('New group');
   await app.field('Name of the new group').fill('Plans');
+  // A stray tap beside the sheet must not drop the name.
+  await app.page.mouse.click(10, 10);
   await app.choose('Create');
   await app.choose('Move here');
   await app.expectRows(['Plans']);

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
@@ -12,15 +13,17 @@ export interface Selection {
 export function useSelection(): Selection {
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
   const selecting = ids !== null;
+  const focused = useIsFocused();
 
+  // Behind another screen, such as the editor of a share, Back belongs to that screen.
   useEffect(() => {
-    if (!selecting || Platform.OS !== 'android') return undefined;
+    if (!selecting || !focused || Platform.OS !== 'android') return undefined;
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
       setIds(null);
       return true;
     });
     return () => listener.remove();
-  }, [selecting]);
+  }, [selecting, focused]);
 
   return useMemo(
     () => ({

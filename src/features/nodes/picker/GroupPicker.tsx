@@ -92,7 +92,7 @@ export function GroupPicker({
   );
 
   return (
-    <Sheet tall title={title} onClose={() => onAnswer(null)} footer={footer}>
+    <Sheet tall guarded={!!newGroupId} title={title} onClose={() => onAnswer(null)} footer={footer}>
       <Breadcrumb path={placed?.path ?? []} onOpen={open} />
       <View style={styles.list}>
         {placed && <Subgroups key={groupId} group={placed.group} closedIds={moving} onOpen={open} />}
