@@ -31,6 +31,11 @@ test('many are selected, then tagged, moved and deleted, with Undo', async ({ ap
 
   await select('Link 1', 'Link 3');
   await app.press('Tag');
+  await app.field('Tags').fill('wrong');
+  await app.doubleTap(app.button('Add', app.dialog));
+  await app.press('Undo');
+  await select('Link 1', 'Link 3');
+  await app.press('Tag');
   await app.field('Tags').fill('odd, later');
   await app.choose('Add');
   await select('Link 1', 'Link 2');
@@ -50,6 +55,8 @@ test('many are selected, then tagged, moved and deleted, with Undo', async ({ ap
   await app.expectRows(['Read', 'Link 3']);
   await app.searchText('odd');
   await expect(app.results).toHaveCount(2);
+  await app.page.getByRole('searchbox').fill('wrong');
+  await expect(app.text('No matches')).toBeVisible();
 });
 
 test('a sort can be undone, and the grid is remembered for its group alone', async ({ app }) => {
@@ -99,6 +106,45 @@ test('Recently deleted restores to the top level when the parent is gone, and pu
   await expect(app.text('Nothing deleted')).toBeVisible();
   await app.page.goto('/');
   await app.expectRows(['Lamp']);
+});
+
+test('a slow action says that it is working', async ({ app, page }) => {
+  /** Until it is released, nothing reaches the database's worker. */
+  const holdDatabase = () =>
+    page.evaluateHandle(() => {
+      const { postMessage } = Worker.prototype;
+      const held = [];
+      Worker.prototype.postMessage = function (...message) {
+        held.push(() => postMessage.apply(this, message));
+      };
+      return () => {
+        Worker.prototype.postMessage = postMessage;
+        held.forEach((send) => send());
+      };
+    });
+  const expectWorking = async (button: string, title: string) => {
+    await expect(app.button(button)).toBeVisible();
+    const hold = await holdDatabase();
+    await app.press(button);
+    await expect(app.dialog.getByRole('status')).toHaveText('This can take a while.');
+    await expect(app.dialog.getByRole('heading')).toHaveText(title);
+    await hold.evaluate((release) => release());
+    await expect(app.dialog).toBeHidden();
+  };
+  await importLinks(app, 'Links', 2);
+  await app.press('More');
+  await app.choose('Sort');
+  await expectWorking('By name', 'Sorting…');
+  await expect(app.text('Imported')).toBeHidden();
+  await expectWorking('Undo', 'Undoing…');
+  await app.rowAction('Link 1', 'Rename');
+  await expectWorking('Save', 'Rename');
+  await app.rowAction('Link 1', 'Delete');
+  await expectWorking('Delete', 'Deleting…');
+  await page.goto('/trash');
+  await app.press('Delete all for good');
+  await expectWorking('Delete for good', 'Deleting…');
+  await expect(app.text('Nothing deleted')).toBeVisible();
 });
 
 test('a keyboard alone creates, reorders and moves', async ({ app, page }) => {

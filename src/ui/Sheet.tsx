@@ -21,6 +21,8 @@ interface Props {
   guarded?: boolean;
   /** Takes most of the height and leaves scrolling to the children, for a list. */
   tall?: boolean;
+  /** Takes every tap at once, but comes into sight only after this many milliseconds. */
+  fadeInAfter?: number;
   /** Buttons that stay in view. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -32,8 +34,22 @@ const RISE = {
   animationTimingFunction: 'ease-out',
 } as const;
 
+const FADE = {
+  animationName: { from: { opacity: 0 } },
+  animationDuration: 200,
+  animationFillMode: 'backwards',
+} as const;
+
 /** A modal panel, shown while it is mounted. iOS presents one at a time, so never open a second from inside it. */
-export function Sheet({ title, onClose = () => undefined, guarded, tall, footer, children }: Props): ReactElement {
+export function Sheet({
+  title,
+  onClose = () => undefined,
+  guarded,
+  tall,
+  fadeInAfter,
+  footer,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useWindowDimensions().width > COLUMN_WIDTH;
@@ -55,52 +71,55 @@ export function Sheet({ title, onClose = () => undefined, guarded, tall, footer,
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, wide && styles.centred, { paddingTop: top + space.xl }]}
-      >
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.panel,
-            tall && styles.tall,
-            wide ? styles.floating : { paddingBottom: bottom },
-            !still && RISE,
-          ]}
+      <Animated.View style={[styles.whole, fadeInAfter !== undefined && { ...FADE, animationDelay: fadeInAfter }]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, wide && styles.centred, { paddingTop: top + space.xl }]}
         >
-          {tall ? (
-            <>
-              {heading}
-              {children}
-            </>
-          ) : (
-            <ScrollView
-              // Text that overflows must be reachable, and so scrollable, by keyboard.
-              tabIndex={contentHeight > viewHeight + 1 ? 0 : undefined}
-              onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
-              onContentSizeChange={(_, height) => setContentHeight(height)}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {heading}
-              {children}
-            </ScrollView>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={guarded ? undefined : onClose}
-          style={styles.outside}
-        />
-      </KeyboardAvoidingView>
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.panel,
+              tall && styles.tall,
+              wide ? styles.floating : { paddingBottom: bottom },
+              !still && RISE,
+            ]}
+          >
+            {tall ? (
+              <>
+                {heading}
+                {children}
+              </>
+            ) : (
+              <ScrollView
+                // Text that overflows must be reachable, and so scrollable, by keyboard.
+                tabIndex={contentHeight > viewHeight + 1 ? 0 : undefined}
+                onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+                onContentSizeChange={(_, height) => setContentHeight(height)}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {heading}
+                {children}
+              </ScrollView>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </Animated.View>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={guarded ? undefined : onClose}
+            style={styles.outside}
+          />
+        </KeyboardAvoidingView>
+      </Animated.View>
     </Modal>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  whole: { flex: 1 },
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
   centred: { justifyContent: 'center' },
   outside: { ...StyleSheet.absoluteFill, cursor: 'auto' },

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { Cancelled, UserError, type Message } from '@/core/errors';
 import { captureException } from '@/platform/monitoring';
 import { showToast } from './toasts';
+import { withSpinner } from './withSpinner';
 
 export function say(message: Message): string {
   return i18n._(message);
@@ -30,5 +31,6 @@ export function attempt(work: () => unknown): void {
 }
 
 export function showDone(message: string, undo?: () => Promise<void>): void {
-  showToast({ message, action: undo && { label: t`Undo`, onPress: () => attempt(undo) } });
+  const action = undo && { label: t`Undo`, onPress: () => attempt(() => withSpinner(t`Undoing…`, undo())) };
+  showToast({ message, action });
 }

@@ -5,6 +5,7 @@ import { Button } from './Button';
 import { ask } from './dialogs';
 import { ProgressBar } from './ProgressBar';
 import { Sheet } from './Sheet';
+import { SLOW_MS } from './Working';
 
 type Job<T> = (options: Required<TaskOptions>) => Promise<T>;
 
@@ -32,13 +33,17 @@ function ProgressSheet<T>({ title, job, onSettled }: Props<T>): ReactElement {
     controller.abort();
   };
   return (
-    <Sheet title={title} footer={<Button label={t`Cancel`} kind="quiet" disabled={stopping} onPress={cancel} />}>
+    <Sheet
+      title={title}
+      fadeInAfter={SLOW_MS}
+      footer={<Button label={t`Cancel`} kind="quiet" disabled={stopping} onPress={cancel} />}
+    >
       <ProgressBar label={title} done={percent} total={100} />
     </Sheet>
   );
 }
 
-/** Runs a long job behind a sheet with progress and Cancel, and settles as the job does. */
+/** Runs a job behind a sheet with progress and Cancel, and settles as the job does. A quick one ends unseen. */
 export async function withProgress<T>(title: string, job: Job<T>): Promise<T> {
   const { result } = await ask<{ result: Promise<T> }>((answer) => (
     <ProgressSheet title={title} job={job} onSettled={answer} />

@@ -18,6 +18,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { makeStyles, space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { withSpinner } from '@/ui/withSpinner';
 import type { Selection } from './useSelection';
 
 interface Props {
@@ -30,10 +31,11 @@ export function SelectionHeader({ group, selection }: Props): ReactElement {
   const store = useStore();
   const count = selection.ids?.size ?? 0;
   const all = count === group.groupCount + group.itemCount;
-  const toggleAll = async (): Promise<void> =>
-    selection.select(
-      all ? [] : (await Promise.all([childIds(store, group.id, 'group'), childIds(store, group.id, 'item')])).flat(),
-    );
+  const toggleAll = async (): Promise<void> => {
+    if (all) return selection.select([]);
+    const reading = Promise.all([childIds(store, group.id, 'group'), childIds(store, group.id, 'item')]);
+    selection.select((await withSpinner(t`Checking…`, reading)).flat());
+  };
   return (
     <Header
       title={plural(count, { other: '# selected' })}

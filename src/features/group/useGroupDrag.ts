@@ -9,6 +9,7 @@ import type { Children } from '@/features/nodes/useChildren';
 import type { PlacedGroup } from '@/features/nodes/useGroup';
 import { useNodeActions } from '@/features/nodes/useNodeActions';
 import { attempt, showDone } from '@/ui/feedback';
+import { withSpinner } from '@/ui/withSpinner';
 import { useDrag, type Drag, type Dragging, type Spot } from './drag/useDrag';
 import { useDropZones, type DropZones } from './drag/useDropZones';
 
@@ -50,7 +51,8 @@ export function useGroupDrag({ group, path }: PlacedGroup, children: Children, e
     const node = droppedBetweenRows.current;
     droppedBetweenRows.current = undefined;
     if (!node) return false;
-    showDone(t`Order changed`, await reorderNode(store, node.id, node.type === 'group' ? to : to - group.groupCount));
+    const index = node.type === 'group' ? to : to - group.groupCount;
+    showDone(t`Order changed`, await withSpinner(t`Moving…`, reorderNode(store, node.id, index)));
     return true;
   };
 

@@ -24,6 +24,7 @@ import { useAddManyPhotos } from '@/features/photos/useAddManyPhotos';
 import { useExportGroup } from '@/features/transfer/useExportGroup';
 import { showDone } from '@/ui/feedback';
 import { choose, offer, type MenuOption } from '@/ui/menu';
+import { withSpinner } from '@/ui/withSpinner';
 
 interface Options {
   group: TreeNode;
@@ -56,7 +57,7 @@ export function useGroupMenus({ group, onSelect, onNudged, onGone }: Options): G
       { value: 'newest', label: t`Newest first` },
       { value: 'oldest', label: t`Oldest first` },
     ]);
-    if (order) showDone(t`Sorted`, await sortGroup(store, group.id, order, i18n.locale));
+    if (order) showDone(t`Sorted`, await withSpinner(t`Sorting…`, sortGroup(store, group.id, order, i18n.locale)));
   };
 
   const manage = (node: TreeNode, onDeleted?: () => void): Action[] => [
@@ -73,7 +74,7 @@ export function useGroupMenus({ group, onSelect, onNudged, onGone }: Options): G
   const nudges = (node: TreeNode, position: number): Action[] => {
     const [first, end] = node.type === 'group' ? [0, group.groupCount] : [group.groupCount, count];
     const to = (wanted: number) => async (): Promise<void> => {
-      await reorderNode(store, node.id, wanted - first);
+      await withSpinner(t`Moving…`, reorderNode(store, node.id, wanted - first));
       onNudged(node, wanted);
     };
     return [

@@ -5,6 +5,7 @@ import { Button } from '@/ui/Button';
 import { ButtonRow } from '@/ui/ButtonRow';
 import { describeError } from '@/ui/feedback';
 import { TextField } from '@/ui/TextField';
+import { isSlow, Working } from '@/ui/Working';
 
 export interface NameFormProps {
   label: string;
@@ -31,13 +32,21 @@ export function NameForm({
   const { t } = useLingui();
   const [text, setText] = useState(initial);
   const [error, setError] = useState<string>();
+  const [slow, setSlow] = useState(false);
+  const submitting = useRef(false);
   const field = useRef<TextInputInstance>(null);
   useEffect(() => {
     const timer = FOCUS_LATE ? setTimeout(() => field.current?.focus(), 150) : undefined;
     return () => clearTimeout(timer);
   }, []);
-  const submit = (): void => {
-    onSubmit(text).catch((cause: unknown) => setError(describeError(cause)));
+  const submit = async (): Promise<void> => {
+    if (submitting.current) return;
+    submitting.current = true;
+    const work = onSubmit(text).catch((cause: unknown) => setError(describeError(cause)));
+    setSlow(await isSlow(work));
+    await work;
+    setSlow(false);
+    submitting.current = false;
   };
   const change = (typed: string): void => {
     setText(typed);
@@ -59,10 +68,14 @@ export function NameForm({
         onChangeText={change}
         onSubmitEditing={submit}
       />
-      <ButtonRow>
-        <Button label={t`Cancel`} kind="quiet" onPress={onCancel} />
-        <Button label={action} kind="filled" onPress={submit} />
-      </ButtonRow>
+      {slow ? (
+        <Working />
+      ) : (
+        <ButtonRow>
+          <Button label={t`Cancel`} kind="quiet" onPress={onCancel} />
+          <Button label={action} kind="filled" onPress={submit} />
+        </ButtonRow>
+      )}
     </>
   );
 }

@@ -13,6 +13,7 @@ import { ask } from '@/ui/dialogs';
 import { showDone } from '@/ui/feedback';
 import { briefName } from '@/ui/format';
 import { Sheet } from '@/ui/Sheet';
+import { withSpinner } from '@/ui/withSpinner';
 import { NameForm, type NameFormProps } from './NameForm';
 import { pickGroup } from './picker/pickGroup';
 import { describeCounts } from './summaries';
@@ -41,7 +42,7 @@ function askLine(
 
 function createNodeActions(store: Store): NodeActions {
   const moveTo = async (ids: string[], groupId: string): Promise<boolean> => {
-    const undo = await moveNodes(store, ids, groupId);
+    const undo = await withSpinner(t`Moving…`, moveNodes(store, ids, groupId));
     const name = briefName((await getNode(store, groupId))?.name || t`Home`);
     showDone(t`Moved to “${name}”`, undo);
     return true;
@@ -70,7 +71,7 @@ function createNodeActions(store: Store): NodeActions {
     },
     async remove(ids) {
       const [{ groups, items }, only] = await Promise.all([
-        countContents(store, ids),
+        withSpinner(t`Checking…`, countContents(store, ids)),
         ids.length === 1 ? getNode(store, ids[0]) : null,
       ]);
       const name = only && briefName(only.name);
@@ -81,8 +82,10 @@ function createNodeActions(store: Store): NodeActions {
         action: t`Delete`,
         danger: true,
       });
-      if (agreed) showDone(name ? t`Deleted “${name}”` : t`Deleted ${contents}`, await trashNodes(store, ids));
-      return agreed;
+      if (!agreed) return false;
+      const undo = await withSpinner(t`Deleting…`, trashNodes(store, ids));
+      showDone(name ? t`Deleted “${name}”` : t`Deleted ${contents}`, undo);
+      return true;
     },
   };
 }

@@ -24,6 +24,7 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useLive } from '@/ui/useLive';
+import { withSpinner } from '@/ui/withSpinner';
 
 const PAGE = 60;
 
@@ -38,25 +39,23 @@ export function TrashScreen(): ReactElement {
 
   const restore = async (node: TreeNode): Promise<void> => {
     const name = briefName(node.name);
-    await restoreNodes(store, [node.id]);
+    await withSpinner(t`Restoring…`, restoreNodes(store, [node.id]));
     showDone(t`Restored “${name}”`);
+  };
+  const deleteForGood = async (title: string, message: string, work: () => Promise<void>): Promise<void> => {
+    if (!(await confirm({ title, message, action: t`Delete for good`, danger: true }))) return;
+    await withSpinner(t`Deleting…`, work());
   };
   const purge = async (node: TreeNode): Promise<void> => {
     const name = briefName(node.name);
     const { groups, items } = await countContents(store, [node.id]);
     const contents = describeCounts(groups, items);
-    const question = {
-      title: t`Delete “${name}” for good?`,
-      message: t`This removes ${contents}, photos included. It cannot be undone.`,
-    };
-    if (await confirm({ ...question, action: t`Delete for good`, danger: true })) await purgeNodes(store, [node.id]);
+    const message = t`This removes ${contents}, photos included. It cannot be undone.`;
+    await deleteForGood(t`Delete “${name}” for good?`, message, () => purgeNodes(store, [node.id]));
   };
-  const purgeAll = async (): Promise<void> => {
-    const question = {
-      title: t`Empty Recently deleted?`,
-      message: t`Everything here is removed, photos included. It cannot be undone.`,
-    };
-    if (await confirm({ ...question, action: t`Delete for good`, danger: true })) await emptyTrash(store);
+  const purgeAll = (): Promise<void> => {
+    const message = t`Everything here is removed, photos included. It cannot be undone.`;
+    return deleteForGood(t`Empty Recently deleted?`, message, () => emptyTrash(store));
   };
   const openMenu = (node: TreeNode): Promise<void> =>
     offer(node.name, [
