@@ -25,7 +25,7 @@ for (const locale of ['en', 'ja'] as const) {
   });
 }
 
-test('text at 200% on a small phone pushes no control off the side', async ({ page }) => {
+test('text at 200% on a small phone pushes no control off the side, and cuts no label short', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Page.enable');
@@ -45,5 +45,16 @@ test('text at 200% on a small phone pushes no control off the side', async ({ pa
         .map((control) => control.ariaLabel ?? control.textContent);
     });
     expect(outside, stop).toEqual([]);
+    const cutShort = await page.evaluate(() =>
+      [...document.querySelectorAll('[dir=auto]:not(input, textarea)')]
+        .filter((text) => text.checkVisibility() && text.clientWidth > 1)
+        .filter((text) => text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 8)
+        .map((text) => text.textContent),
+    );
+    // What the user wrote may be any length.
+    expect(
+      cutShort.filter((text) => !/^(Hand-thrown|400 ml)|Kitchen/.test(text)),
+      stop,
+    ).toEqual([]);
   });
 });

@@ -45,8 +45,8 @@ test('a bad file names its cause, and a spreadsheet’s columns can be changed',
 });
 
 test('an imported tag keeps its comma when the tags are edited', async ({ app }) => {
-  await importFile(app, textFile('tea.csv', 'name,tags,group\nTea house,"Kyoto\\, Japan",Travel\n'));
-  await app.open('Travel', 'Tea house');
+  await importFile(app, textFile('tea.html', BOOKMARKS.buffer.toString().replace('cooking', 'Kyoto\\, Japan')));
+  await app.open('tea', 'Cast iron');
   await expect(app.button('Kyoto, Japan')).toBeVisible();
   await app.press('Edit');
   await app.field('Tags').press('End');

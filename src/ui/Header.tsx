@@ -5,7 +5,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { space } from './theme';
+import { space, useTheme } from './theme';
+import { useColumnWidth } from './useColumnWidth';
 
 /** A screen opened by its address has nothing behind it, so Back then leads to `fallback`. */
 export function goBack(fallback: string = '/'): void {
@@ -26,13 +27,19 @@ interface Props {
   children?: ReactNode;
 }
 
+/** With less width than this for each unit of text scale, a word of a title no longer fits beside the buttons. */
+const ROOMY = 256;
+
 export function Header({ title, leading = <BackButton />, children }: Props): ReactElement {
+  const { textScale } = useTheme();
+  const cramped = useColumnWidth() / textScale < ROOMY;
+  const variant = cramped ? 'strong' : leading ? 'title' : 'display';
   return (
     <View style={styles.bar}>
       {leading}
       <View style={[styles.title, !leading && styles.alone]}>
         {title ? (
-          <Text role="heading" aria-level={1} variant={leading ? 'title' : 'display'} numberOfLines={1}>
+          <Text role="heading" aria-level={1} variant={variant} numberOfLines={textScale > 1 ? 2 : 1}>
             {title}
           </Text>
         ) : null}

@@ -57,7 +57,7 @@ export function Sheet({
   const [viewHeight, setViewHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const heading = (
-    <Text role="heading" aria-level={2} variant="title" numberOfLines={3} style={tall && styles.tallHeading}>
+    <Text role="heading" aria-level={2} variant="title" style={tall && styles.tallHeading}>
       {title}
     </Text>
   );

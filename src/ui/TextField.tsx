@@ -1,19 +1,20 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import { Text } from './Text';
-import { makeStyles, radius, space, useTheme } from './theme';
+import { makeStyles, radius, space } from './theme';
 
 interface Props extends TextInputProps {
   label: string;
   error?: string;
   /** Shown beside the label, such as a count of characters. */
   hint?: string;
+  /** Shown under the field while there is no error. Unlike a placeholder, it wraps. */
+  note?: string;
   ref?: Ref<TextInputInstance>;
 }
 
-export function TextField({ label, error, hint, style, onFocus, onBlur, ...rest }: Props): ReactElement {
+export function TextField({ label, error, hint, note, style, onFocus, onBlur, ...rest }: Props): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   return (
     <View style={styles.field}>
@@ -30,7 +31,6 @@ export function TextField({ label, error, hint, style, onFocus, onBlur, ...rest 
       <TextInput
         aria-label={label}
         aria-invalid={!!error}
-        placeholderTextColor={colors.muted}
         autoComplete="off"
         {...rest}
         onFocus={(event) => {
@@ -50,8 +50,12 @@ export function TextField({ label, error, hint, style, onFocus, onBlur, ...rest 
         ]}
       />
       {error ? (
-        <Text role="alert" variant="detail" color="danger" style={styles.error}>
+        <Text role="alert" variant="detail" color="danger" style={styles.below}>
           {error}
+        </Text>
+      ) : note ? (
+        <Text variant="caption" color="muted" style={styles.below}>
+          {note}
         </Text>
       ) : null}
     </View>
@@ -83,5 +87,5 @@ const useStyles = makeStyles(({ colors, type }) => ({
   multiline: { minHeight: 108, textAlignVertical: 'top' },
   focused: { borderColor: colors.accent },
   wrong: { borderColor: colors.danger },
-  error: { paddingHorizontal: space.xs },
+  below: { paddingHorizontal: space.xs },
 }));

@@ -7,13 +7,13 @@ import { Text } from './Text';
 import { FLOATING_SHADOW, makeStyles, radius, space, TARGET } from './theme';
 import { Touchable } from './Touchable';
 
-interface Notice {
+interface ToastContent {
   message: string;
   problem?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
-function Toast({ message, problem, action, onDone }: Notice & { onDone: () => void }): ReactElement {
+function Toast({ message, problem, action, onDone }: ToastContent & { onDone: () => void }): ReactElement {
   const styles = useStyles();
   const press = (): void => {
     onDone();
@@ -22,7 +22,7 @@ function Toast({ message, problem, action, onDone }: Notice & { onDone: () => vo
   return (
     <View style={styles.margin}>
       <View role={problem ? 'alert' : 'status'} style={[styles.toast, problem && styles.problem]}>
-        <Text variant="detail" color="background" numberOfLines={problem ? undefined : 3} style={styles.message}>
+        <Text variant="detail" color="background" style={styles.message}>
           {message}
         </Text>
         {(action || problem) && (
@@ -40,12 +40,12 @@ function Toast({ message, problem, action, onDone }: Notice & { onDone: () => vo
 let shown: string | number | undefined;
 
 /** One toast at a time, so that Undo always means the last thing done. */
-export function showToast(notice: Notice): void {
+export function showToast(content: ToastContent): void {
   if (shown !== undefined) toast.dismiss(shown);
-  const duration = notice.action || notice.problem ? 9000 : 2500;
-  const id = toast.custom(<Toast {...notice} onDone={() => toast.dismiss(id)} />, { duration });
+  const duration = content.action || content.problem ? 9000 : 2500;
+  const id = toast.custom(<Toast {...content} onDone={() => toast.dismiss(id)} />, { duration });
   shown = id;
-  AccessibilityInfo.announceForAccessibility(notice.message);
+  AccessibilityInfo.announceForAccessibility(content.message);
 }
 
 /** Above the banner and the floating buttons. */

@@ -24,7 +24,7 @@ function OwnBanner(): ReactElement {
   return (
     <View style={[styles.strip, styles.own]}>
       <Text variant="caption" color="muted" style={styles.badge}>{t`Ad`}</Text>
-      <Text variant="caption" color="muted" numberOfLines={2} style={styles.words}>
+      <Text variant="caption" color="muted" style={styles.words}>
         {t`Favorites finds your things from a photo.`}
       </Text>
     </View>

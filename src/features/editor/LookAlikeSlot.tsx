@@ -24,7 +24,7 @@ interface Props {
 
 const NO_PHOTOS: StoredPhoto[] = [];
 
-/** The line under the strip. Its height never changes, so a match that arrives late moves nothing. */
+/** The line under the strip. It keeps room for a match, so one that arrives late moves nothing unless its words wrap. */
 export function LookAlikeSlot({ draft, onGiveTo }: Props): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
@@ -50,9 +50,7 @@ export function LookAlikeSlot({ draft, onGiveTo }: Props): ReactElement {
         <Touchable feedback="fade" onPress={() => attempt(() => compare(lookAlike))} style={styles.match}>
           <Photo file={lookAlike.hit.image.thumbFile} style={styles.thumbnail} />
           <View style={styles.words}>
-            <Text variant="label" numberOfLines={1}>
-              {title}
-            </Text>
+            <Text variant="label">{title}</Text>
             <Text variant="caption" color="muted" numberOfLines={1}>
               {lookAlike.hit.item.name}
             </Text>
@@ -60,7 +58,7 @@ export function LookAlikeSlot({ draft, onGiveTo }: Props): ReactElement {
           <Icon glyph={ChevronRight} color="muted" size={18} />
         </Touchable>
       ) : (
-        <Text variant="caption" color="muted" numberOfLines={onGiveTo && 2} style={styles.hint}>
+        <Text variant="caption" color="muted" style={styles.hint}>
           {draft.photos.length > 1
             ? t`Drag to reorder. Tap a photo to remove it.`
             : t`More angles help photo search find it.`}
@@ -71,10 +69,10 @@ export function LookAlikeSlot({ draft, onGiveTo }: Props): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors, textScale }) => ({
-  slot: { height: 38 * textScale + 10 },
+  slot: { minHeight: 38 * textScale + 10 },
   hint: { paddingHorizontal: space.xs },
   match: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -41,7 +41,7 @@ export function TagsField({ tags, onChangeTags, ...field }: Props): ReactElement
       <TextField
         {...field}
         label={t`Tags`}
-        placeholder={t`Separate tags with commas`}
+        note={t`Separate tags with commas`}
         value={text}
         autoCapitalize="none"
         onChangeText={change}

@@ -11,7 +11,7 @@ export interface NameFormProps {
   label: string;
   action: string;
   initial?: string;
-  placeholder?: string;
+  note?: string;
   /** Does the work. When it rejects, the form stays, with the cause beside the field. */
   onSubmit: (text: string) => Promise<void>;
   onCancel: () => void;
@@ -21,14 +21,7 @@ export interface NameFormProps {
 const FOCUS_LATE = Platform.OS === 'android';
 
 /** Asks for one line of text. */
-export function NameForm({
-  label,
-  action,
-  initial = '',
-  placeholder,
-  onSubmit,
-  onCancel,
-}: NameFormProps): ReactElement {
+export function NameForm({ label, action, initial = '', note, onSubmit, onCancel }: NameFormProps): ReactElement {
   const { t } = useLingui();
   const [text, setText] = useState(initial);
   const [error, setError] = useState<string>();
@@ -61,7 +54,7 @@ export function NameForm({
         selectTextOnFocus={initial !== ''}
         label={label}
         value={text}
-        placeholder={placeholder}
+        note={note}
         error={error}
         enterKeyHint="done"
         blurOnSubmit={false}

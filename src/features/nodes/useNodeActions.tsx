@@ -62,7 +62,7 @@ function createNodeActions(store: Store): NodeActions {
       ),
     tag: (ids) =>
       askLine(
-        { title: t`Add tags`, label: t`Tags`, action: t`Add`, placeholder: t`Separate tags with commas` },
+        { title: t`Add tags`, label: t`Tags`, action: t`Add`, note: t`Separate tags with commas` },
         async (text) => showDone(t`Tags added`, await addTags(store, ids, splitTags(text))),
       ),
     async move(ids, fromGroupId) {
