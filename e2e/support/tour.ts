@@ -105,5 +105,6 @@ export async function tour(app: App, locale: Locale, photos: Photos, look: (stop
   await pick(() => press('Choose a file'), textFile('list.csv', 'name,link,group\nKettle,https://example.com,Home\n'));
   await at('import preview', page.getByTestId('import-row'));
   await page.goto('/licenses');
-  await at('licenses', app.button(/^DINOv2/));
+  await app.press(/^DINOv2/);
+  await at('licenses', app.text('Apache License'));
 }

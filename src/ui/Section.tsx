@@ -1,10 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
-import { makeStyles, radius, space } from './theme';
+import { ICON_SIZE, makeStyles, radius, space } from './theme';
 import { Touchable } from './Touchable';
 
 interface SectionProps {
@@ -52,8 +54,9 @@ interface RowProps {
   checked?: boolean;
   /** Shows that the row leads to another screen. */
   leads?: boolean;
+  /** For a row that unfolds something under it. */
+  expanded?: boolean;
   danger?: boolean;
-  disabled?: boolean;
 }
 
 export function Row({
@@ -64,8 +67,8 @@ export function Row({
   onPress,
   checked,
   leads,
+  expanded,
   danger,
-  disabled,
 }: RowProps): ReactElement {
   const styles = useStyles();
   const content = (
@@ -86,12 +89,13 @@ export function Row({
       ) : null}
       {checked !== undefined && <View style={styles.mark}>{checked && <Icon glyph={Check} />}</View>}
       {leads && <Icon glyph={ChevronRight} color="muted" size={18} />}
+      {expanded !== undefined && <Icon glyph={expanded ? ChevronUp : ChevronDown} color="muted" size={18} />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   const role = checked === undefined ? 'button' : 'radio';
   return (
-    <Touchable role={role} aria-checked={checked} onPress={onPress} disabled={disabled} style={styles.row}>
+    <Touchable role={role} aria-checked={checked} onPress={onPress} aria-expanded={expanded} style={styles.row}>
       {content}
     </Touchable>
   );
@@ -113,5 +117,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   words: { flex: 1, gap: 1 },
   value: { maxWidth: '50%', textAlign: 'right' },
-  mark: { width: 22 },
+  mark: { width: ICON_SIZE },
 }));

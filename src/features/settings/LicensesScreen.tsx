@@ -6,13 +6,15 @@ import { Header } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
 import { Row } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
+import { makeStyles, space } from '@/ui/theme';
 import { useLive } from '@/ui/useLive';
+import { unwrap } from './unwrap';
 
 const notices$ = defer(async () => (await import('./licenses.json')).default);
 
 export function LicensesScreen(): ReactElement {
   const { t } = useLingui();
+  const styles = useStyles();
   const notices = useLive(notices$);
   const [open, setOpen] = useState<string | null>(null);
   return (
@@ -21,15 +23,16 @@ export function LicensesScreen(): ReactElement {
         data={notices ?? []}
         keyExtractor={({ name }) => name}
         renderItem={({ item: { name, license, text } }) => (
-          <View>
+          <View style={styles.notice}>
             <Row
               label={name}
               detail={license}
+              expanded={text ? open === name : undefined}
               onPress={text ? () => setOpen(open === name ? null : name) : undefined}
             />
             {open === name && (
               <Text selectable variant="caption" color="muted" style={styles.text}>
-                {text}
+                {unwrap(text)}
               </Text>
             )}
           </View>
@@ -39,4 +42,7 @@ export function LicensesScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ text: { paddingHorizontal: space.lg, paddingBottom: space.lg } });
+const useStyles = makeStyles(({ colors }) => ({
+  notice: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.line },
+  text: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+}));
