@@ -5,7 +5,7 @@ import type { Picture } from './pictures';
 /** Drawn pictures, or paths of files. */
 export type Photos = Picture[] | string[];
 
-export interface NewItem {
+interface NewItem {
   name: string;
   description?: string;
   photos?: Photos;

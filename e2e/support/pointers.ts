@@ -5,7 +5,7 @@ export interface Point {
   y: number;
 }
 
-export interface Pointer {
+interface Pointer {
   down(at: Point): Promise<void>;
   /** Glides there in small steps. */
   moveTo(to: Point, steps?: number): Promise<void>;

@@ -5,10 +5,10 @@ import { expect } from '@playwright/test';
 import type { App, Photos } from './App';
 import { textFile, type Upload } from './importing';
 
-export type Locale = 'en' | 'ja';
+type Locale = 'en' | 'ja';
 
 /** Gives the interface's words for an English message, from the app's own catalog. */
-export async function wordsIn(locale: Locale) {
+async function wordsIn(locale: Locale) {
   const filename = resolve(__dirname, `../../src/locales/${locale}.po`);
   const catalog = await formatter().parse(readFileSync(filename, 'utf8'), { locale, sourceLocale: 'en', filename });
   const translations = new Map(Object.values(catalog).map(({ message, translation }) => [message, translation]));

@@ -22,7 +22,7 @@ export const lightColors = {
   photoStage: '#000000',
 };
 
-export type Colors = typeof lightColors;
+type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
 export const darkColors: Colors = {

@@ -8,6 +8,10 @@ export function itemAddress(itemId: string): string {
   return `/item/${encodeURIComponent(itemId)}`;
 }
 
+export function viewerAddress(itemId: string, photoIndex: number): string {
+  return `/photos/${encodeURIComponent(itemId)}?at=${photoIndex}`;
+}
+
 export function searchAddress(originGroupId: string): string {
   return `/search?from=${encodeURIComponent(originGroupId)}`;
 }

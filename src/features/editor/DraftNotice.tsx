@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,7 +13,7 @@ import { Notice } from '@/ui/Notice';
 import { space } from '@/ui/theme';
 import { useSingleVisit } from '@/ui/useSingleVisit';
 import { confirmDiscard } from './confirmDiscard';
-import { editorAddress } from './openEditor';
+import { openEditor } from './openEditor';
 
 /** Offers the draft that a kill or a closed tab left behind. */
 export function DraftNotice(): ReactElement | null {
@@ -46,7 +46,7 @@ export function DraftNotice(): ReactElement | null {
       <Button
         kind="plain"
         label={t`Continue`}
-        onPress={() => visit(() => router.push(editorAddress({ id: draft.id, group: draft.parentId, reveal: '1' })))}
+        onPress={() => visit(() => openEditor({ id: draft.id, group: draft.parentId, reveal: '1' }))}
       />
     </Notice>
   );

@@ -18,6 +18,10 @@ export function editorAddress({ id, group, reveal }: EditorParams): string {
   return `/edit/${encodeURIComponent(id)}${query && `?${query}`}`;
 }
 
+export function openEditor(params: EditorParams): void {
+  router.push(editorAddress(params));
+}
+
 const arriving = new Map<string, PickedPhoto[]>();
 
 /** The photos that were handed to an editor before it opened. Answers once. */
@@ -30,7 +34,7 @@ export function takeArrivingPhotos(draftId: string): PickedPhoto[] {
 /** Opens at once. The editor then reads the photos, and names those that it cannot. */
 export function openEditorWith(draftId: string, groupId: string, photos: PickedPhoto[]): void {
   arriving.set(draftId, photos);
-  router.push(editorAddress({ id: draftId, group: groupId, reveal: '1' }));
+  openEditor({ id: draftId, group: groupId, reveal: '1' });
 }
 
 export async function openFilledEditor(

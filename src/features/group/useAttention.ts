@@ -4,7 +4,7 @@ import type { Reveal } from './list/useLines';
 
 const HIGHLIGHT_MS = 2000;
 
-export interface Attention {
+interface Attention {
   reveal: Reveal | null;
   highlightedId: string | null;
   /** The next node that the group gains is scrolled into view. */

@@ -13,7 +13,7 @@ import { withSpinner } from '@/ui/withSpinner';
 import { useDrag, type Drag, type Dragging, type Spot } from './drag/useDrag';
 import { useDropZones, type DropZones } from './drag/useDropZones';
 
-export interface GroupDrag {
+interface GroupDrag {
   dragging: Dragging;
   dropZones: DropZones;
   scrollOffset: SharedValue<number>;

@@ -18,10 +18,10 @@ import type { TreeNode } from '@/core/records';
 import { reorderNode, sortGroup } from '@/data/actions/move';
 import { setLayout } from '@/data/actions/nodes';
 import { useSettings, useStore } from '@/features/app/services';
-import { useOpenEditor } from '@/features/editor/useOpenEditor';
+import { openEditor } from '@/features/editor/openEditor';
 import { useNodeActions } from '@/features/nodes/useNodeActions';
-import { useAddManyPhotos } from '@/features/photos/useAddManyPhotos';
-import { useExportGroup } from '@/features/transfer/useExportGroup';
+import { pickManyPhotos } from '@/features/photos/addManyPhotos';
+import { exportGroup } from '@/features/transfer/exportGroup';
 import { showDone } from '@/ui/feedback';
 import { choose, offer, type MenuOption } from '@/ui/menu';
 import { withSpinner } from '@/ui/withSpinner';
@@ -34,7 +34,7 @@ interface Options {
   onGone: () => void;
 }
 
-export interface GroupMenus {
+interface GroupMenus {
   add(): Promise<void>;
   forGroup(): Promise<void>;
   forNode(node: TreeNode, position: number): Promise<void>;
@@ -46,9 +46,6 @@ export function useGroupMenus({ group, onSelect, onNudged, onGone }: Options): G
   const store = useStore();
   const isHome = useSettings().rootId === group.id;
   const actions = useNodeActions();
-  const editor = useOpenEditor();
-  const addManyPhotos = useAddManyPhotos();
-  const exportGroup = useExportGroup();
   const count = group.groupCount + group.itemCount;
 
   const sort = async (): Promise<void> => {
@@ -87,13 +84,13 @@ export function useGroupMenus({ group, onSelect, onNudged, onGone }: Options): G
   return {
     add: () =>
       offer(t`Add`, [
-        { label: t`New item`, glyph: SquarePen, value: () => editor.newItem(group.id) },
+        { label: t`New item`, glyph: SquarePen, value: () => openEditor({ id: store.newId(), group: group.id }) },
         { label: t`New group`, glyph: FolderPlus, value: () => actions.newGroup(group.id) },
         {
           label: t`Many photos`,
           detail: t`One item for each photo`,
           glyph: Images,
-          value: () => addManyPhotos(group.id),
+          value: () => pickManyPhotos(store, group.id),
         },
       ]),
     forGroup: () =>
@@ -103,7 +100,7 @@ export function useGroupMenus({ group, onSelect, onNudged, onGone }: Options): G
           : { label: t`Show as list`, glyph: List, value: () => setLayout(store, group.id, 'list') },
         count > 0 && { label: t`Select`, glyph: CircleCheck, value: () => onSelect([]) },
         count > 1 && { label: t`Sort`, glyph: ArrowDownAZ, value: sort },
-        count > 0 && { label: t`Share`, glyph: Share, value: () => exportGroup(group.id) },
+        count > 0 && { label: t`Share`, glyph: Share, value: () => exportGroup(store, group.id) },
         ...(isHome ? [] : manage(group, onGone)),
       ]),
     forNode: (node, position) =>

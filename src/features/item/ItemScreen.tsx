@@ -6,10 +6,10 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { groupAddress } from '@/features/app/addresses';
+import { groupAddress, viewerAddress } from '@/features/app/addresses';
 import { MissingScreen } from '@/features/app/MissingScreen';
 import { useSettings, useStore } from '@/features/app/services';
-import { useOpenEditor } from '@/features/editor/useOpenEditor';
+import { openEditor } from '@/features/editor/openEditor';
 import { useNodeActions } from '@/features/nodes/useNodeActions';
 import { openSimilar } from '@/features/search/searches';
 import { attempt } from '@/ui/feedback';
@@ -29,7 +29,6 @@ export function ItemScreen(): ReactElement {
   const store = useStore();
   const { rootId } = useSettings();
   const actions = useNodeActions();
-  const { editItem } = useOpenEditor();
   const visit = useSingleVisit();
   const placed = useItem(id);
   const [page, setPage] = useState(0);
@@ -55,7 +54,7 @@ export function ItemScreen(): ReactElement {
         onPress={() => attempt(() => actions.move([id], item.parentId))}
       />
       <IconButton glyph={Trash} label={t`Delete`} onPress={() => attempt(remove)} />
-      <IconButton glyph={Pencil} label={t`Edit`} onPress={() => visit(() => editItem(id))} />
+      <IconButton glyph={Pencil} label={t`Edit`} onPress={() => visit(() => openEditor({ id }))} />
     </Header>
   );
   return (
@@ -66,7 +65,7 @@ export function ItemScreen(): ReactElement {
             images={images}
             index={index}
             onIndex={setPage}
-            onOpen={(at) => visit(() => router.push(`/photos/${encodeURIComponent(id)}?at=${at}`))}
+            onOpen={(at) => visit(() => router.push(viewerAddress(id, at)))}
             onFindSimilar={() => visit(() => openSimilar(store, item, images[index]))}
           />
         )}

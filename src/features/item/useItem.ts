@@ -5,7 +5,7 @@ import { watchImages, watchNode, watchPath } from '@/data/queries';
 import { useStore } from '@/features/app/services';
 import { useLive } from '@/ui/useLive';
 
-export interface PlacedItem {
+interface PlacedItem {
   item: TreeNode;
   images: ItemImage[];
   path: TreeNode[];

@@ -20,7 +20,7 @@ import { describeCounts } from './summaries';
 import { splitTags } from './tags';
 
 /** Each asks what it must, does the work, and resolves to whether it was done. */
-export interface NodeActions {
+interface NodeActions {
   newGroup(parentId: string): Promise<boolean>;
   rename(node: TreeNode): Promise<boolean>;
   tag(ids: string[]): Promise<boolean>;

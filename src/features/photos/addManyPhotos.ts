@@ -14,6 +14,7 @@ import { preparePhoto } from '@/platform/imaging';
 import { confirm } from '@/ui/confirm';
 import { describeError, showDone } from '@/ui/feedback';
 import { withProgress } from '@/ui/withProgress';
+import { pickFrom } from './askForPhotos';
 
 interface Batch {
   groupId: string;
@@ -80,4 +81,12 @@ export async function addManyPhotos(store: Store, batch: Batch): Promise<void> {
     await trashNodes(store, addedIds);
     await purgeNodes(store, addedIds);
   });
+}
+
+/** Photos are read one at a time, so the only limit is that of the system's picker. */
+const NO_LIMIT = 100_000;
+
+export async function pickManyPhotos(store: Store, groupId: string): Promise<void> {
+  const { photos } = await pickFrom('library', NO_LIMIT, { kind: 'many', groupId });
+  if (photos.length > 0) await addManyPhotos(store, { groupId, photos });
 }

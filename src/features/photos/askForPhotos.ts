@@ -15,7 +15,7 @@ export type Errand =
   | { kind: 'search'; groupId: string }
   | { kind: 'many'; groupId: string };
 
-export interface Picked {
+interface Picked {
   photos: PickedPhoto[];
   /** How many more were chosen than the limit allows. */
   leftOut: number;

@@ -48,7 +48,7 @@ export function BoxedPhoto({ file, width, height, region, handles }: Props): Rea
         )}
       </View>
       {box && (
-        <View testID="search-box" style={[styles.box, box]}>
+        <View style={[styles.box, box]}>
           {handles && CORNERS.map((corner, index) => <View key={index} style={[styles.handle, corner]} />)}
         </View>
       )}

@@ -10,7 +10,7 @@ import type { PickedPhoto } from '@/core/ports/imaging';
 import { updateSettings } from '@/data/settings';
 import { groupAddress } from '@/features/app/addresses';
 import { useSettings, useStore } from '@/features/app/services';
-import { useOpenEditor } from '@/features/editor/useOpenEditor';
+import { openFilledEditor } from '@/features/editor/openEditor';
 import { usePhotoReceiver } from '@/features/photos/photoReceiver';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -34,7 +34,6 @@ function Results({ query, setQuery }: { query: PhotoQuery; setQuery: (query: Pho
   const { t } = useLingui();
   const store = useStore();
   const { rootId, sensitivity } = useSettings();
-  const { newItem } = useOpenEditor();
   const visit = useSingleVisit();
   const outcome = usePhotoResults(query, setQuery);
   const [addedTo, setAddedTo] = useState<string[]>([]);
@@ -75,7 +74,7 @@ function Results({ query, setQuery }: { query: PhotoQuery; setQuery: (query: Pho
       glyph={Plus}
       label={t`Add as new item`}
       disabled={!photo}
-      onPress={() => photo && visit(() => newItem(originGroupId, { photos: [photo] }))}
+      onPress={() => photo && visit(() => openFilledEditor(store, originGroupId, { photos: [photo] }))}
       style={styles.addAsNew}
     />
   );

@@ -11,7 +11,7 @@ import { captureException } from '@/platform/monitoring';
 import { attempt } from '@/ui/feedback';
 import type { PhotoQuery } from './searches';
 
-export type PhotoOutcome =
+type PhotoOutcome =
   | { state: 'searching'; progress: number }
   /** `unindexed` photos were still waiting when the search ran. */
   | { state: 'done'; hits: PhotoHit[]; unindexed: number }

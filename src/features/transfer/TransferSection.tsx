@@ -21,8 +21,8 @@ import { automaticBackup$ } from './automaticBackup';
 import { AutomaticBackupFailure } from './AutomaticBackupFailure';
 import { AutomaticBackupRow } from './AutomaticBackupRow';
 import { backUp } from './backUp';
+import { exportGroup } from './exportGroup';
 import { restoreInto } from './restore';
-import { useExportGroup } from './useExportGroup';
 
 const persistent$ = defer(() => requestPersistence());
 
@@ -30,7 +30,6 @@ export function TransferSection(): ReactElement {
   const { t } = useLingui();
   const store = useStore();
   const { rootId, lastBackupAt } = useSettings();
-  const exportGroup = useExportGroup();
   const visit = useSingleVisit();
   const automatic = useLive(automaticBackup$) ?? automaticBackup$.value;
   const persistent = useLive(persistent$);
@@ -76,7 +75,7 @@ export function TransferSection(): ReactElement {
           glyph={FileUp}
           label={t`Export`}
           detail={t`As bookmarks or a spreadsheet`}
-          onPress={() => exportGroup(rootId)}
+          onPress={() => attempt(() => exportGroup(store, rootId))}
         />
       </Section>
     </>

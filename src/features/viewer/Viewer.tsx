@@ -61,7 +61,7 @@ export function Viewer({ item, images, start }: Props): ReactElement {
 
   const renderPhoto = useCallback(
     (image: ItemImage, at: number) => (
-      <View testID="viewer-photo" aria-hidden={at !== index}>
+      <View aria-hidden={at !== index}>
         <Photo sharp file={image.file} label={item.name} fit="contain" style={fitPhoto(image, { width, height })} />
       </View>
     ),

@@ -1,16 +1,14 @@
 import { t } from '@lingui/core/macro';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Table from 'lucide-react-native/icons/table';
-import { useCallback } from 'react';
 import { getNode } from '@/data/queries';
 import type { Store } from '@/data/store';
-import { useStore } from '@/features/app/services';
-import { attempt } from '@/ui/feedback';
 import { choose } from '@/ui/menu';
 import { loadJobs } from './loadJobs';
 import { writeFile } from './saveFile';
 
-async function exportGroup(store: Store, groupId: string): Promise<void> {
+/** Asks for the format, then shares or downloads the file. The root's id exports everything. */
+export async function exportGroup(store: Store, groupId: string): Promise<void> {
   // The top level has no name.
   const name = (await getNode(store, groupId))?.name;
   const format = await choose(name ? t`Export “${name}”` : t`Export everything`, [
@@ -29,10 +27,4 @@ async function exportGroup(store: Store, groupId: string): Promise<void> {
     return writeExport(store, { groupId, format, title }, sink, options);
   });
   await file.deliver();
-}
-
-/** Asks for the format, then shares or downloads the file. The root's id exports everything. */
-export function useExportGroup(): (groupId: string) => void {
-  const store = useStore();
-  return useCallback((groupId) => attempt(() => exportGroup(store, groupId)), [store]);
 }
