@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { percentDone } from './format';
 import { makeStyles, radius } from './theme';
 
 export function ProgressBar({ label, done, total }: { label: string; done: number; total: number }): ReactElement {
   const styles = useStyles();
-  const percent = total > 0 ? Math.min(100, Math.round((done / total) * 100)) : 0;
+  const percent = percentDone(done, total);
   return (
     <View
       accessible

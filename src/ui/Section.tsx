@@ -5,6 +5,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { Subheading } from './Subheading';
 import { Text } from './Text';
 import { ICON_SIZE, makeStyles, radius, space } from './theme';
 import { Touchable } from './Touchable';
@@ -21,11 +22,7 @@ export function Section({ title, note, choice, children }: SectionProps): ReactE
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      {title ? (
-        <Text role="heading" aria-level={2} variant="label" color="muted" style={styles.aside}>
-          {title}
-        </Text>
-      ) : null}
+      {title ? <Subheading title={title} style={styles.aside} /> : null}
       <View role={choice ? 'radiogroup' : undefined} aria-label={choice ? title : undefined} style={styles.rows}>
         {Children.toArray(children).map((row, index) => (
           <View key={(row as ReactElement).key} style={index > 0 && styles.divided}>

@@ -1,6 +1,6 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import { truncateVisible, visibleLength } from '@/core/text/length';
+import { shorten } from '@/core/import/fitText';
 
 export const PATH_SEPARATOR = '›';
 
@@ -13,7 +13,21 @@ const BRIEF_NAME_LENGTH = 28;
 
 /** A name inside a toast's sentence, cut so that the verb stays in sight. */
 export function briefName(name: string): string {
-  return visibleLength(name) > BRIEF_NAME_LENGTH ? `${truncateVisible(name, BRIEF_NAME_LENGTH - 1).trimEnd()}…` : name;
+  return shorten(name, BRIEF_NAME_LENGTH);
+}
+
+/** A link without the parts that tell a reader nothing. */
+export function formatLink(link: string): string {
+  return link.replace(/^(https?:\/\/(www\.)?|mailto:|tel:)|\/$/gi, '');
+}
+
+export function formatTags(tags: string[]): string {
+  return tags.join(' · ');
+}
+
+/** It says 100 only once all is done. */
+export function percentDone(done: number, total: number): number {
+  return total > 0 ? Math.min(100, Math.floor((done * 100) / total)) : 0;
 }
 
 export function formatNumber(value: number, maximumFractionDigits: number = 0): string {

@@ -49,6 +49,8 @@ export const TARGET = 44;
 export const ICON_SIZE = 22;
 export const COLUMN_WIDTH = 720;
 export const FLOATING_SHADOW = '0 4px 18px rgba(0, 0, 0, 0.2)';
+/** For text that only a screen reader meets. */
+export const UNSEEN = { position: 'absolute', width: 1, height: 1, overflow: 'hidden' } as const;
 
 export const typeScale = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '700' },

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import type { TaskOptions } from '@/core/task';
 import { Button } from './Button';
 import { ask } from './dialogs';
+import { percentDone } from './format';
 import { ProgressBar } from './ProgressBar';
 import { Sheet } from './Sheet';
 import { SLOW_MS } from './Working';
@@ -21,8 +22,7 @@ function ProgressSheet<T>({ title, job, onSettled }: Props<T>): ReactElement {
   const [percent, setPercent] = useState(0);
   const [stopping, setStopping] = useState(false);
   const start = useEffectEvent(() => {
-    const onProgress = (done: number, total: number): void =>
-      setPercent(total > 0 ? Math.floor((done / total) * 100) : 0);
+    const onProgress = (done: number, total: number): void => setPercent(percentDone(done, total));
     const result = job({ signal: controller.signal, onProgress });
     const settle = (): void => onSettled({ result });
     result.then(settle, settle);

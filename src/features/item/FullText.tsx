@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { truncateVisible } from '@/core/text/length';
 import { Button } from '@/ui/Button';
-import { Text } from '@/ui/Text';
+import { Subheading } from '@/ui/Subheading';
 import { space } from '@/ui/theme';
 import { LinkedText } from './Links';
 
@@ -17,7 +17,7 @@ export function FullText({ text }: { text: string }): ReactElement {
   const cut = shown.length < text.length;
   return (
     <View style={styles.section}>
-      <Text role="heading" aria-level={2} variant="label" color="muted">{t`Full text`}</Text>
+      <Subheading title={t`Full text`} />
       <LinkedText text={cut ? `${shown} …` : shown} />
       {cut && <Button kind="quiet" label={t`Show more`} onPress={() => setLength(length * 4)} />}
     </View>

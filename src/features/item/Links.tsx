@@ -10,6 +10,7 @@ import { Linking, Platform, Text as Span, View, type TextProps } from 'react-nat
 import { UserError } from '@/core/errors';
 import { openableLink, splitLinks } from '@/core/text/links';
 import { attempt } from '@/ui/feedback';
+import { formatLink } from '@/ui/format';
 import { Icon, type Glyph } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { makeStyles, radius, space } from '@/ui/theme';
@@ -67,7 +68,7 @@ export function LinkCard({ link }: { link: string }): ReactElement {
       </View>
     );
   }
-  const shown = link.replace(/^(https?:\/\/(www\.)?|mailto:|tel:)|\/$/gi, '');
+  const shown = formatLink(link);
   return (
     <Touchable feedback="fade" aria-label={t`Open ${shown}`} {...linkProps(href)} style={styles.card}>
       <Icon glyph={GLYPHS[href.split(':', 1)[0]] ?? Globe} />

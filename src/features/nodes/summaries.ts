@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import type { TreeNode } from '@/core/records';
+import { formatLink, formatTags } from '@/ui/format';
 
 export function describeCounts(groups: number, items: number): string {
   const groupText = plural(groups, { one: '# group', other: '# groups' });
@@ -11,6 +12,5 @@ export function describeCounts(groups: number, items: number): string {
 /** The line under a node's name. */
 export function summarize(node: TreeNode): string {
   if (node.type === 'group') return describeCounts(node.groupCount, node.itemCount);
-  const shortLink = node.link.replace(/^https?:\/\/(www\.)?|\/$/gi, '');
-  return (node.description || shortLink || node.tags.join(' · ')).replace(/\s+/g, ' ');
+  return (node.description || formatLink(node.link) || formatTags(node.tags)).replace(/\s+/g, ' ');
 }

@@ -17,10 +17,10 @@ import { EmptyState } from '@/ui/EmptyState';
 import { attempt, showDone } from '@/ui/feedback';
 import { briefName } from '@/ui/format';
 import { Notice } from '@/ui/Notice';
-import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { useLive } from '@/ui/useLive';
 import { PhotoRow } from './PhotoRow';
+import { ResultCount } from './ResultCount';
 import type { PhotoQuery } from './searches';
 import { useJump } from './useJump';
 
@@ -93,9 +93,7 @@ export function PhotoResultList({ query, hits, unindexed, addedTo, onAdded, onCh
         />
       ))}
       {listed.length > 0 ? (
-        <Text role="status" variant="caption" color="muted" style={styles.total}>
-          {plural(listed.length, { one: '# result', other: '# results' })}
-        </Text>
+        <ResultCount count={listed.length} />
       ) : sensitivity === 'loose' ? (
         <EmptyState
           glyph={SearchX}
@@ -118,5 +116,4 @@ export function PhotoResultList({ query, hits, unindexed, addedTo, onAdded, onCh
 const styles = StyleSheet.create({
   list: { flexGrow: 1 },
   notice: { marginHorizontal: space.lg, marginBottom: space.sm },
-  total: { padding: space.lg, textAlign: 'center' },
 });

@@ -14,7 +14,7 @@ import { ButtonRow } from '@/ui/ButtonRow';
 import { IconButton } from '@/ui/IconButton';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
+import { space, UNSEEN } from '@/ui/theme';
 import { grown, shifted } from './region';
 import { RegionCanvas } from './RegionCanvas';
 
@@ -51,7 +51,7 @@ export function RegionSheet({ photo, initial, onAnswer }: Props): ReactElement {
         <IconButton glyph={ArrowRight} label={t`Move the box right`} onPress={adjust((box) => shifted(box, STEP, 0))} />
         <IconButton glyph={Shrink} label={t`Make the box smaller`} onPress={adjust((box) => grown(box, -2 * STEP))} />
         <IconButton glyph={Expand} label={t`Make the box larger`} onPress={adjust((box) => grown(box, 2 * STEP))} />
-        <Text role="status" style={styles.unseen}>
+        <Text role="status" style={UNSEEN}>
           {spoken}
         </Text>
       </View>
@@ -70,5 +70,4 @@ export function RegionSheet({ photo, initial, onAnswer }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   tools: { flexDirection: 'row', justifyContent: 'center', gap: space.xs },
-  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
 });

@@ -8,7 +8,7 @@ import { BackButton } from '@/ui/Header';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
-import { makeStyles, radius, space, TARGET, useTheme } from '@/ui/theme';
+import { makeStyles, radius, space, TARGET, UNSEEN, useTheme } from '@/ui/theme';
 
 interface Props {
   query: string;
@@ -30,7 +30,7 @@ export function SearchBar({ query, autoFocus, onChange, onBack, onPhoto }: Props
   };
   return (
     <View style={styles.bar}>
-      <Text role="heading" aria-level={1} style={styles.unseen}>{t`Search`}</Text>
+      <Text role="heading" aria-level={1} style={UNSEEN}>{t`Search`}</Text>
       <BackButton onPress={onBack} />
       <View style={[styles.field, focused && styles.focused]}>
         <Icon glyph={Search} color="muted" size={18} />
@@ -63,7 +63,6 @@ export function SearchBar({ query, autoFocus, onChange, onBack, onPhoto }: Props
 
 const useStyles = makeStyles(({ colors, type }) => ({
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 2, padding: 6 },
-  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   field: {
     flex: 1,
     flexDirection: 'row',

@@ -5,6 +5,7 @@ import type { Sensitivity } from '@/core/records';
 import { Text } from '@/ui/Text';
 import { makeStyles, radius, space, TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { SENSITIVITY_LEVELS } from './sensitivityLevels';
 
 interface Props {
   value: Sensitivity;
@@ -14,14 +15,9 @@ interface Props {
 export function SensitivityControl({ value, onChange }: Props): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
-  const levels: [Sensitivity, string][] = [
-    ['strict', t`Strict`],
-    ['standard', t`Standard`],
-    ['loose', t`Loose`],
-  ];
   return (
     <View role="radiogroup" aria-label={t`Match sensitivity`} style={styles.track}>
-      {levels.map(([level, label]) => (
+      {SENSITIVITY_LEVELS.map(({ level, label }) => (
         <Touchable
           key={level}
           role="radio"
@@ -31,7 +27,7 @@ export function SensitivityControl({ value, onChange }: Props): ReactElement {
           style={[styles.segment, level === value && styles.chosen]}
         >
           <Text variant="label" color={level === value ? 'accent' : 'muted'}>
-            {label}
+            {t(label)}
           </Text>
         </Touchable>
       ))}

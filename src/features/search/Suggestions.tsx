@@ -9,7 +9,7 @@ import { useStore } from '@/features/app/services';
 import { Chip } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
 import { attempt } from '@/ui/feedback';
-import { Text } from '@/ui/Text';
+import { Subheading } from '@/ui/Subheading';
 import { space } from '@/ui/theme';
 import { TextRow, type TextRowHit } from './TextRow';
 import { useJump } from './useJump';
@@ -32,14 +32,6 @@ async function findOffers(store: Store): Promise<Offers> {
   return { tags: tags.map(({ tag }) => tag), recent: await Promise.all(recent) };
 }
 
-function Heading({ title }: { title: string }): ReactElement {
-  return (
-    <Text role="heading" aria-level={2} variant="label" color="muted" style={styles.heading}>
-      {title}
-    </Text>
-  );
-}
-
 /** What Search offers while nothing is typed. */
 export function Suggestions({ onTag }: { onTag: (tag: string) => void }): ReactElement | null {
   const { t } = useLingui();
@@ -60,13 +52,13 @@ export function Suggestions({ onTag }: { onTag: (tag: string) => void }): ReactE
   }
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
-      {offers.tags.length > 0 && <Heading title={t`Tags`} />}
+      {offers.tags.length > 0 && <Subheading style={styles.heading} title={t`Tags`} />}
       <View style={styles.tags}>
         {offers.tags.map((tag) => (
           <Chip key={tag} label={tag} onPress={() => onTag(tag)} />
         ))}
       </View>
-      <Heading title={t`Recent`} />
+      <Subheading style={styles.heading} title={t`Recent`} />
       {offers.recent.map((hit) => (
         <TextRow key={hit.node.id} testID="recent" hit={hit} query="" onPress={jump} />
       ))}

@@ -1,12 +1,11 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { FlatList, Platform, StyleSheet } from 'react-native';
+import { FlatList, Platform } from 'react-native';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { Text } from '@/ui/Text';
-import { space, useTheme } from '@/ui/theme';
+import { useTheme } from '@/ui/theme';
+import { ResultCount } from './ResultCount';
 import { resultHeight, useScreenful } from './rowStyles';
 import { TextRow, type TextRowHit } from './TextRow';
 import { useJump } from './useJump';
@@ -38,11 +37,6 @@ export function TextResultList({ results, onMore, onSearchEverywhere }: Props): 
       </EmptyState>
     );
   }
-  const total = (
-    <Text role="status" variant="caption" color="muted" style={styles.total}>
-      {done ? plural(hits.length, { one: '# result', other: '# results' }) : ' '}
-    </Text>
-  );
   return (
     <FlatList
       ref={list}
@@ -50,7 +44,7 @@ export function TextResultList({ results, onMore, onSearchEverywhere }: Props): 
       keyExtractor={placeOf}
       renderItem={({ item }) => <TextRow testID="result" hit={item} query={query} onPress={jump} />}
       getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
-      ListFooterComponent={total}
+      ListFooterComponent={<ResultCount count={done ? hits.length : null} />}
       initialNumToRender={screenful}
       windowSize={5}
       onEndReached={onMore}
@@ -62,5 +56,3 @@ export function TextResultList({ results, onMore, onSearchEverywhere }: Props): 
     />
   );
 }
-
-const styles = StyleSheet.create({ total: { padding: space.lg, textAlign: 'center' } });

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ItemText, TreeNode } from '@/core/records';
+import { formatTags } from '@/ui/format';
 import { Text } from '@/ui/Text';
 import { Thumbnail } from '@/ui/Thumbnail';
 import { Touchable } from '@/ui/Touchable';
@@ -28,7 +29,7 @@ const NAME_LEAD = 44;
 export const TextRow = memo(function TextRow({ hit, query, testID, onPress }: Props): ReactElement {
   const styles = useRowStyles();
   const { node, path, field } = hit;
-  const elsewhere = field === 'name' ? '' : field === 'tags' ? node.tags.join(' · ') : node[field];
+  const elsewhere = field === 'name' ? '' : field === 'tags' ? formatTags(node.tags) : node[field];
   const name = node.name.length > NAME_LEAD ? excerpt(node.name, query, NAME_LEAD) : node.name;
   return (
     <Touchable testID={testID} onPress={() => onPress(node)} style={styles.row}>

@@ -3,9 +3,9 @@ import { useLingui } from '@lingui/react/macro';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Sensitivity } from '@/core/records';
 import { updateSettings } from '@/data/settings';
 import { usePhotoSearch, useSettings, useStore } from '@/features/app/services';
+import { SENSITIVITY_LEVELS } from '@/features/search/sensitivityLevels';
 import { confirm } from '@/ui/confirm';
 import { attempt } from '@/ui/feedback';
 import { formatNumber } from '@/ui/format';
@@ -19,19 +19,15 @@ export function SensitivitySection(): ReactElement {
   const { t } = useLingui();
   const store = useStore();
   const chosen = useSettings().sensitivity;
-  const levels: { sensitivity: Sensitivity; label: string; detail: string }[] = [
-    { sensitivity: 'strict', label: t`Strict`, detail: t`Only near-certain matches` },
-    { sensitivity: 'standard', label: t`Standard`, detail: t`The same thing from another angle or in other light` },
-    { sensitivity: 'loose', label: t`Loose`, detail: t`Look-alikes too` },
-  ];
   return (
     <Section choice title={t`Match sensitivity`}>
-      {levels.map(({ sensitivity, ...words }) => (
+      {SENSITIVITY_LEVELS.map(({ level, label, detail }) => (
         <Row
-          key={sensitivity}
-          {...words}
-          checked={sensitivity === chosen}
-          onPress={() => attempt(() => updateSettings(store, { sensitivity }))}
+          key={level}
+          label={t(label)}
+          detail={t(detail)}
+          checked={level === chosen}
+          onPress={() => attempt(() => updateSettings(store, { sensitivity: level }))}
         />
       ))}
     </Section>

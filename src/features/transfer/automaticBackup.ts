@@ -9,6 +9,7 @@ import { canChooseFolder, chooseFolder, chosenFolder, forgetFolder } from '@/pla
 import type { ChosenFolder } from '@/platform/backupFolder/types';
 import { captureException } from '@/platform/monitoring';
 import { say } from '@/ui/feedback';
+import { percentDone } from '@/ui/format';
 import { loadJobs } from './loadJobs';
 import { backupPage } from './saveFile';
 
@@ -71,7 +72,7 @@ async function run(store: Store, signal: AbortSignal): Promise<void> {
 async function tryOnce(store: Store, folder: ChosenFolder, signal: AbortSignal, last: boolean): Promise<boolean> {
   let shown = -1;
   const onProgress = (done: number, total: number): void => {
-    const percent = Math.floor((done / total) * 100);
+    const percent = percentDone(done, total);
     if (percent !== shown) automaticBackup$.next({ state: 'running', folder, percent: (shown = percent) });
   };
   onProgress(0, 1);

@@ -6,7 +6,6 @@ import Table from 'lucide-react-native/icons/table';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeCounts } from '@/features/nodes/summaries';
 import { Button } from '@/ui/Button';
 import { attempt } from '@/ui/feedback';
 import { Header } from '@/ui/Header';
@@ -15,6 +14,7 @@ import { Screen } from '@/ui/Screen';
 import { Row, Section } from '@/ui/Section';
 import { space } from '@/ui/theme';
 import { ColumnsSection } from './ColumnsSection';
+import { describeImport } from './describeImport';
 import { FileSummary } from './FileSummary';
 import { PreviewSection } from './PreviewSection';
 import { SkippedSection } from './SkippedSection';
@@ -43,7 +43,7 @@ export function ImportScreen(): ReactElement {
   const { preview, summary, fresh } = pending;
   const { groupName } = summary;
   const anythingNew = fresh.groups + fresh.items > 0;
-  const counts = describeCounts(fresh.items > 0 ? 0 : fresh.groups, fresh.items);
+  const counts = describeImport(fresh);
   const footer = (
     <View style={styles.footer}>
       {anythingNew && (

@@ -8,11 +8,11 @@ import type { Mapping } from '@/core/import/mapping';
 import type { PlanSummary } from '@/core/import/summary';
 import type { TaskOptions } from '@/core/task';
 import { useStore } from '@/features/app/services';
-import { describeCounts } from '@/features/nodes/summaries';
 import { pickFiles } from '@/platform/documents';
 import { say, showDone } from '@/ui/feedback';
 import { withProgress } from '@/ui/withProgress';
 import { type Jobs, loadJobs } from '../loadJobs';
+import { describeImport } from './describeImport';
 
 export interface PendingImport {
   preview: ImportPreview;
@@ -72,7 +72,7 @@ export function useImport(): ImportFlow {
       (await loadJobs()).importPlan(store, pending.preview, { groupName }, options),
     );
     router.dismissTo('/');
-    const counts = describeCounts(added.items > 0 ? 0 : added.groups, added.items);
+    const counts = describeImport(added);
     showDone(t`Imported ${counts}`, undo);
   }
 
