@@ -226,8 +226,7 @@ withPhotos('12. denied camera', async (app, photo) => {
   const browser = await page.context().browser()!.newBrowserCDPSession();
   await browser.send('Browser.setPermission', { browserContextId, permission: { name: 'camera' }, setting: 'denied' });
 
-  await app.press('Add');
-  await app.choose('New item');
+  await app.newItem();
   await app.press('Add photo');
   await app.choose('Camera');
   await expect(app.dialog).toContainText('Camera access is off');

@@ -26,8 +26,7 @@ test('a second tab offers to take over, and a reload never does', async ({ app, 
 });
 
 test("the browser's quota gets a message, and the draft can be saved once there is room", async ({ app, baseURL }) => {
-  await app.press('Add');
-  await app.choose('New item');
+  await app.newItem();
   await app.field('Name').fill('Mug');
   const session = await app.page.context().newCDPSession(app.page);
   await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });

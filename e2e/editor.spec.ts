@@ -1,31 +1,17 @@
-import type { Locator } from '@playwright/test';
 import type { App } from './support/App';
-import { drawPicture } from './support/pictures';
+import { drawPicture, drawPictures, NOT_AN_IMAGE } from './support/pictures';
+import { finger, mouse, pointIn } from './support/pointers';
 import { expect, test } from './support/test';
 import { withoutModel } from './support/withoutModel';
 
-const NOT_AN_IMAGE = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Just some words.') };
-const pictures = (count: number) => Promise.all(Array.from({ length: count }, (_, seed) => drawPicture(seed)));
 const tiles = (app: App) => app.page.getByTestId('draft-photo');
 const sources = (app: App) =>
   tiles(app)
     .locator('img')
     .evaluateAll((all) => all.map((img) => img.getAttribute('src')));
 
-async function newItem(app: App) {
-  await app.press('Add');
-  await app.choose('New item');
-  await expect(app.title).toHaveText('New item');
-}
-
-async function middle(locator: Locator) {
-  await locator.hover({ trial: true });
-  const box = (await locator.boundingBox())!;
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-}
-
 test('checks the text by visible characters, and a double tap on Save makes one item', async ({ app }) => {
-  await newItem(app);
+  await app.newItem();
   await app.press('Save');
   await expect(app.text('Enter a name.')).toBeVisible();
   await expect(app.field('Name')).toBeFocused();
@@ -44,11 +30,11 @@ test('checks the text by visible characters, and a double tap on Save makes one 
 });
 
 test('asks before leaving only when something was edited', async ({ app, page }) => {
-  await newItem(app);
+  await app.newItem();
   await app.press('Cancel');
   await expect(app.title).toHaveText('Favorites');
 
-  await newItem(app);
+  await app.newItem();
   await app.field('Name').fill('Teapot');
   await page.goBack();
   await app.choose('Keep editing');
@@ -67,10 +53,10 @@ test('names a bad file, stops at ten photos, and keeps the draft through a reloa
   page,
 }) => {
   await withoutModel(page);
-  await newItem(app);
+  await app.newItem();
   await app.field('Name').fill('Teapot');
   await app.press('Add photo');
-  await app.pickPhotos([NOT_AN_IMAGE, ...(await pictures(11))]);
+  await app.pickPhotos([NOT_AN_IMAGE, ...(await drawPictures(11))]);
   await expect(tiles(app)).toHaveCount(9);
   await expect(page.getByRole('alert')).toContainText('“notes.jpg” is not an image.');
   await expect(page.getByRole('alert')).toContainText('the last 2 were not added');
@@ -93,28 +79,28 @@ test('names a bad file, stops at ten photos, and keeps the draft through a reloa
 
 test('reorders photos by mouse, touch, keyboard and menu', async ({ app, page }) => {
   await withoutModel(page);
-  await newItem(app);
+  await app.newItem();
   await app.press('Add photo');
-  await app.pickPhotos(await pictures(5));
+  await app.pickPhotos(await drawPictures(5));
   await expect(tiles(app).locator('img')).toHaveCount(5);
   const [a, b, c, d, e] = await sources(app);
   const places = [];
-  for (const tile of await tiles(app).all()) places.push(await middle(tile));
+  for (const tile of await tiles(app).all()) {
+    // Waits until it has glided into place.
+    await tile.hover({ trial: true });
+    places.push(await pointIn(tile));
+  }
+  const pull = async (pointer, from: number, to: number) => {
+    await pointer.down(places[from]);
+    await pointer.moveTo(places[to]);
+    await pointer.up();
+  };
 
-  await page.mouse.move(places[0].x, places[0].y);
-  await page.mouse.down();
-  await page.mouse.move(places[2].x, places[2].y, { steps: 12 });
-  await page.mouse.up();
+  await pull(await mouse(page), 0, 2);
   await expect.poll(() => sources(app)).toEqual([b, c, a, d, e]);
   await expect(app.dialog).toBeHidden();
 
-  const touch = await page.context().newCDPSession(page);
-  await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [places[4]] });
-  for (let step = 1; step <= 8; step++) {
-    const y = places[4].y + ((places[0].y - places[4].y) * step) / 8;
-    await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: places[0].x, y }] });
-  }
-  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await pull(await finger(page), 4, 0);
   await expect.poll(() => sources(app)).toEqual([e, b, c, a, d]);
 
   await app.button('Photo 1 of 5').press('ArrowRight');
@@ -130,7 +116,7 @@ test('reorders photos by mouse, touch, keyboard and menu', async ({ app, page })
 
 test('saves and adds another in a chosen group, and says where a link is already saved', async ({ app }) => {
   await app.addGroup('Kitchen');
-  await newItem(app);
+  await app.newItem();
   await app.field('Name').fill('Kettle');
   await app.press('Add link');
   await app.field('Link').fill('https://www.example.com/kettle');
@@ -159,7 +145,7 @@ test('points to an item that looks the same without moving the form, and can giv
   const picture = await drawPicture(3);
   await app.addItem({ name: 'Poster', photos: [picture] });
   await app.waitUntilIndexed();
-  await newItem(app);
+  await app.newItem();
   await app.press('Add photo');
   await app.pickPhotos([picture]);
   await expect(app.text('More angles').or(app.text('You may already have this'))).toBeVisible();
@@ -176,7 +162,7 @@ test('points to an item that looks the same without moving the form, and can giv
 });
 
 test('keeps the field being typed in above the keyboard', async ({ app, page }) => {
-  await newItem(app);
+  await app.newItem();
   await app.press('Add tags');
   await expect(app.field('Tags')).toBeFocused();
   await page.setViewportSize({ width: 390, height: 300 });

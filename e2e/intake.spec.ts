@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
-import { alter, drawPicture, type Picture } from './support/pictures';
+import { alter, drawPicture, drawPictures, NOT_AN_IMAGE, type Picture } from './support/pictures';
 import { expect, test } from './support/test';
 import { withoutModel } from './support/withoutModel';
-
-const pictures = (count: number) => Promise.all(Array.from({ length: count }, (_, seed) => drawPicture(seed)));
 
 function hand(page: Page, way: 'paste' | 'drop', content: string | Picture[]) {
   const files =
@@ -39,14 +37,14 @@ test('a pasted link fills in an editor for the last group used, and a dropped ph
   await expect(app.field('Link')).toHaveValue('https://example.com/ramen');
   await expect(app.button(/^Group/)).toContainText('Recipes');
 
-  await hand(page, 'drop', await pictures(2));
+  await hand(page, 'drop', await drawPictures(2));
   await expect(page.getByTestId('draft-photo')).toHaveCount(2);
   await app.press('Save');
   await app.expectRows(['Soup', 'Miso ramen']);
 });
 
 test('more dropped photos than an item holds become one item each, and Undo takes them back', async ({ app, page }) => {
-  await hand(page, 'drop', await pictures(11));
+  await hand(page, 'drop', await drawPictures(11));
   await expect(app.dialog).toContainText('Add 11 photos, one item each');
   await app.choose('Add here');
   await expect(app.text('Added 11 items')).toBeVisible({ timeout: 90_000 });
@@ -54,14 +52,16 @@ test('more dropped photos than an item holds become one item each, and Undo take
   await expect(app.text('Nothing here yet')).toBeVisible();
 });
 
-test('many photos are named by the date taken, and unreadable files are listed', async ({ app, page }) => {
+test('many photos are named by the date taken, and unreadable files are listed', async ({ app }) => {
   const dated = await alter(await drawPicture(1), (image) =>
     image.withExif({ IFD2: { DateTimeOriginal: '2024:05:17 14:30:00' } }),
   );
-  const bad = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Just some words.') };
-  await app.press('Add');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.choose(/^Many photos/)]);
-  await chooser.setFiles([dated, bad, await drawPicture(2, 'Screenshot 7.jpg'), await drawPicture(3, '1000033.jpg')]);
+  await app.pickManyPhotos([
+    dated,
+    NOT_AN_IMAGE,
+    await drawPicture(2, 'Screenshot 7.jpg'),
+    await drawPicture(3, '1000033.jpg'),
+  ]);
   await expect(app.dialog).toContainText('“notes.jpg” is not an image.');
   await app.choose('OK');
   await expect(app.text('Added 3 items')).toBeVisible();
@@ -70,9 +70,7 @@ test('many photos are named by the date taken, and unreadable files are listed',
 
 test('Cancel stops adding many photos and keeps those already added', async ({ app, page }) => {
   const picture = await drawPicture(1);
-  await app.press('Add');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.choose(/^Many photos/)]);
-  await chooser.setFiles(Array.from({ length: 300 }, (_, index) => ({ ...picture, name: `${index}.jpg` })));
+  await app.pickManyPhotos(Array.from({ length: 300 }, (_, index) => ({ ...picture, name: `${index}.jpg` })));
   await expect(page.getByTestId('node').first()).toBeAttached();
   await app.choose('Cancel');
   const added = Number(/\d+/.exec(await app.text(/^Added \d+ item/).innerText())![0]);

@@ -71,8 +71,7 @@ test('it installs from a plain host, then starts and searches by photo with the 
 test('an update waits until the app is closed, so it never interrupts a draft', async ({ app, host, context }) => {
   const { page } = app;
   await untilCached(page);
-  await app.press('Add');
-  await app.choose('New item');
+  await app.newItem();
   await app.field('Name').fill('Half a tho');
   await page.evaluate(() => {
     window.undisturbed = true;

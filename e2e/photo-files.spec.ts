@@ -9,11 +9,6 @@ import { expect, test, testWithShared } from './support/test';
 
 const sample = (name: string) => sharedPath('photo-files', name);
 
-async function newItem(app: App) {
-  await app.press('Add');
-  await app.choose('New item');
-}
-
 async function pick(app: App, photos: Photos) {
   await app.press('Add photo');
   await app.pickPhotos(photos);
@@ -63,7 +58,7 @@ test('a photo is stored upright, shrunk, on white and without its location', asy
     .toBuffer();
   expect(gpsTagsOf(buffer)).toContain('GPSLatitude');
 
-  await newItem(app);
+  await app.newItem();
   const { photo, thumbnail } = await store(app, [{ name: 'trip.jpg', mimeType: 'image/jpeg', buffer }]);
   expect([await sizeOf(photo), await sizeOf(thumbnail)]).toEqual(['jpeg 2048 x 1536', 'jpeg 256 x 192']);
   expect(await difference(photo, upright)).toBeLessThan(2);
@@ -76,7 +71,7 @@ test('a photo is stored upright, shrunk, on white and without its location', asy
 });
 
 test('a file that is no image, or too large, is named, and the draft is kept', async ({ app }) => {
-  await newItem(app);
+  await app.newItem();
   await app.field('Name').fill('Teapot');
   await store(app, [await drawPicture(1)]);
 
@@ -96,7 +91,7 @@ test('a file that is no image, or too large, is named, and the draft is kept', a
 });
 
 testWithShared('all eight orientations are stored upright, and GPS data is gone', async ({ app }) => {
-  await newItem(app);
+  await app.newItem();
   for (let orientation = 1; orientation <= 8; orientation++) {
     const { photo } = await store(app, [sample(`orientation-${orientation}.jpg`)]);
     expect(await sizeOf(photo)).toBe('jpeg 1800 x 1200');
@@ -109,7 +104,7 @@ testWithShared('all eight orientations are stored upright, and GPS data is gone'
 testWithShared('HEIC, transparent, huge and broken files each get their result', async ({ app }) => {
   const scripts: string[] = [];
   app.page.context().on('request', (request) => scripts.push(request.url()));
-  await newItem(app);
+  await app.newItem();
   expect(await cornerOf((await store(app, [sample('transparent.png')])).photo)).toEqual([255, 255, 255]);
   expect(await sizeOf((await store(app, [sample('panorama-progressive.jpg')])).photo)).toBe('jpeg 2048 x 1024');
   expect(await sizeOf((await store(app, [sample('48-megapixels.jpg')])).photo)).toBe('jpeg 2048 x 1536');
@@ -128,7 +123,7 @@ testWithShared('HEIC, transparent, huge and broken files each get their result',
 testWithShared('one photo in five formats keeps its colours, and each finds the others', async ({ app }) => {
   const formats = ['cmyk.jpg', 'grayscale.jpg', 'sixteen-bit.png', 'photo.webp', 'photo.gif'];
   for (const name of [...formats, 'one-pixel.png']) {
-    await newItem(app);
+    await app.newItem();
     await app.field('Name').fill(name);
     const { photo } = await store(app, [sample(name)]);
     expect(await difference(photo, sample(name)), name).toBeLessThan(name === 'cmyk.jpg' ? 8 : 2);

@@ -5,8 +5,7 @@ import { sharedPath } from '../test/shared';
 import { App } from './support/App';
 import { alter, drawPicture } from './support/pictures';
 import { expect, test, testWithShared } from './support/test';
-
-const MODEL_FILES = '**/model/*.onnx';
+import { MODEL_FILES } from './support/withoutModel';
 
 test('starting the app loads neither the model nor its runtime', async ({ app, context }) => {
   await app.addItem({ name: 'Poster', photos: [await drawPicture(1)] });

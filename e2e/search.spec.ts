@@ -1,7 +1,7 @@
 import sharp from 'sharp';
-import { drawPicture } from './support/pictures';
+import { drawPicture, NOT_AN_IMAGE } from './support/pictures';
 import { expect, test } from './support/test';
-import { withoutModel } from './support/withoutModel';
+import { MODEL_FILES, withoutModel } from './support/withoutModel';
 
 test('results follow the typing, narrow to a group, and survive Back and a reload', async ({ app, page }) => {
   await app.addItem({ name: 'Mug tree', description: 'Holds six' });
@@ -146,9 +146,9 @@ test('without the model, a search offers Retry and basic matching, and marks its
   await expect(app.results.getByTestId('result-name')).toHaveText(['Poster copy']);
   await expect(app.text('These results use basic matching')).toBeVisible();
 
-  await context.unroute('**/*.onnx');
+  await context.unroute(MODEL_FILES);
   const download = Promise.withResolvers<void>();
-  await context.route('**/*.onnx', (route) => download.promise.then(() => route.continue()));
+  await context.route(MODEL_FILES, (route) => download.promise.then(() => route.continue()));
   await app.press('Retry full matching');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await app.press('Cancel');
@@ -159,7 +159,7 @@ test('without the model, a search offers Retry and basic matching, and marks its
   await expect(app.results.getByTestId('result-name')).toHaveText(['Poster copy'], { timeout: 60_000 });
 
   await app.press('Search by photo');
-  await app.pickPhotos([{ name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Just some words.') }]);
+  await app.pickPhotos([NOT_AN_IMAGE]);
   await expect(app.text('“notes.jpg” is not an image.')).toBeVisible();
   await page.evaluate(() => sessionStorage.clear());
   await page.reload();

@@ -5,6 +5,9 @@ import type { Picture } from './pictures';
 /** Drawn pictures, or paths of files. */
 export type Photos = Picture[] | string[];
 
+/** A file's path, or its contents. */
+export type Upload = string | { name: string; mimeType: string; buffer: Buffer };
+
 interface NewItem {
   name: string;
   description?: string;
@@ -107,15 +110,25 @@ export class App {
     await expect(this.dialog).toBeHidden();
   }
 
+  /** Answers the file chooser that `open` brings up. */
+  async pickFiles(open: () => Promise<void>, files: Upload | Photos) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), open()]);
+    await chooser.setFiles(files);
+  }
+
   /** Answers the Camera or Library sheet, and then the file chooser. */
-  async pickPhotos(photos: Photos, source: 'Camera' | 'Library' = 'Library') {
-    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.choose(source)]);
-    await chooser.setFiles(photos);
+  pickPhotos(photos: Photos, source: 'Camera' | 'Library' = 'Library') {
+    return this.pickFiles(() => this.choose(source), photos);
+  }
+
+  async newItem() {
+    await this.press('Add');
+    await this.choose('New item');
+    await expect(this.title).toHaveText('New item');
   }
 
   async addItem({ name, description, photos = [], source }: NewItem) {
-    await this.press('Add');
-    await this.choose('New item');
+    await this.newItem();
     await this.field('Name').fill(name);
     if (description) await this.field('Description').fill(description);
     if (photos.length > 0) {
@@ -127,11 +140,14 @@ export class App {
     await expect(this.button('Add')).toBeVisible();
   }
 
+  async pickManyPhotos(photos: Photos) {
+    await this.press('Add');
+    await this.pickFiles(() => this.choose(/^Many photos/), photos);
+  }
+
   /** One item for each photo, named by its date. */
   async addManyPhotos(photos: Photos) {
-    await this.press('Add');
-    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.choose(/^Many photos/)]);
-    await chooser.setFiles(photos);
+    await this.pickManyPhotos(photos);
     await expect(this.text(/^Added \d+ items?/)).toBeVisible({ timeout: 150_000 });
   }
 

@@ -1,15 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
-import type { App } from './App';
-
-export type Upload = string | { name: string; mimeType: string; buffer: Buffer };
+import type { App, Photos, Upload } from './App';
 
 export const textFile = (name: string, text: string) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
 
 /** Presses a button that opens the file chooser, and answers it. */
-export async function pickWith(app: App, button: string | RegExp, files: Upload | Upload[]) {
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.press(button)]);
-  await chooser.setFiles(files as string);
+export function pickWith(app: App, button: string | RegExp, files: Upload | Photos) {
+  return app.pickFiles(() => app.press(button), files);
 }
 
 /** From Home to a file's preview. */

@@ -30,6 +30,15 @@ export async function drawPicture(seed: number, name = `picture-${seed}.jpg`): P
   return { name, mimeType: 'image/jpeg', buffer: await sharp(Buffer.from(svg)).jpeg({ quality: 90 }).toBuffer() };
 }
 
+export const drawPictures = (count: number) =>
+  Promise.all(Array.from({ length: count }, (_, seed) => drawPicture(seed)));
+
+export const NOT_AN_IMAGE: Picture = {
+  name: 'notes.jpg',
+  mimeType: 'image/jpeg',
+  buffer: Buffer.from('Just some words.'),
+};
+
 /** A drawn picture, or a file's path, changed by sharp. */
 export async function alter(photo: Picture | string, change: (image: Sharp) => Sharp): Promise<Picture> {
   const buffer = await change(sharp(typeof photo === 'string' ? photo : photo.buffer))

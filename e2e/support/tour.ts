@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { formatter } from '@lingui/format-po';
 import { expect } from '@playwright/test';
 import type { App, Photos } from './App';
-import { textFile, type Upload } from './importing';
+import { textFile } from './importing';
 
 type Locale = 'en' | 'ja';
 
@@ -34,10 +34,6 @@ export async function tour(app: App, locale: Locale, photos: Photos, look: (stop
     await expect(sign).toBeVisible({ timeout: 90_000 });
     await look(stop);
   };
-  const pick = async (open: () => Promise<void>, files: Photos | Upload) => {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), open()]);
-    await chooser.setFiles(files as Photos);
-  };
 
   await page.goto('/');
   await at('consent', app.dialog);
@@ -54,7 +50,7 @@ export async function tour(app: App, locale: Locale, photos: Photos, look: (stop
   await press('Add');
   await choose('New item');
   await press('Add photo');
-  await pick(() => choose('Library'), photos);
+  await app.pickFiles(() => choose('Library'), photos);
   await app.field(say('Name')).fill(ITEM);
   await app.field(say('Description')).fill('400 ml. See https://example.com/teapot');
   await press('Add tags');
@@ -77,7 +73,7 @@ export async function tour(app: App, locale: Locale, photos: Photos, look: (stop
   await page.getByRole('searchbox').fill('tea');
   await at('text results', app.results);
   await press('Search by photo');
-  await pick(() => choose('Library'), photos.slice(0, 1) as Photos);
+  await app.pickFiles(() => choose('Library'), photos.slice(0, 1) as Photos);
   await at('photo results', page.getByTestId('photo-results'));
   await press('Back');
   await press('Back');
@@ -96,13 +92,16 @@ export async function tour(app: App, locale: Locale, photos: Photos, look: (stop
   await page.goto('/settings');
   await at('settings', app.button(say('Recently deleted')));
   const [download] = await Promise.all([page.waitForEvent('download'), pressRow('Back up now')]);
-  await pick(() => pressRow('Restore from a backup'), await download.path());
+  await app.pickFiles(() => pressRow('Restore from a backup'), await download.path());
   await at('restore', app.text(say('Replace my collection')));
   await page.goto('/trash');
   await at('trash', app.row(ITEM));
   await page.goto('/import');
   await at('import', app.button(say('Choose a file')));
-  await pick(() => press('Choose a file'), textFile('list.csv', 'name,link,group\nKettle,https://example.com,Home\n'));
+  await app.pickFiles(
+    () => press('Choose a file'),
+    textFile('list.csv', 'name,link,group\nKettle,https://example.com,Home\n'),
+  );
   await at('import preview', page.getByTestId('import-row'));
   await page.goto('/licenses');
   await app.press(/^DINOv2/);
