@@ -134,7 +134,13 @@ test('a slow action says that it is working', async ({ app, page }) => {
   await importLinks(app, 'Links', 2);
   await app.press('More');
   await app.choose('Sort');
-  await expectWorking('By name', 'Sorting…');
+  const sorting = await holdDatabase();
+  await app.choose('By name');
+  await expect(app.dialog).toContainText('Sorting…');
+  await app.choose('Continue in the background');
+  await expect(app.dialog).toBeHidden();
+  await sorting.evaluate((release) => release());
+  await expect(app.text('Sorted')).toBeVisible();
   await expect(app.text('Imported')).toBeHidden();
   await expectWorking('Undo', 'Undoing…');
   await app.rowAction('Link 1', 'Rename');
