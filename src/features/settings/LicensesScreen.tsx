@@ -16,7 +16,8 @@ export function LicensesScreen(): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
   const notices = useLive(notices$);
-  const [open, setOpen] = useState<string | null>(null);
+  // Several stay open, since folding one above would pull the tapped row out of sight.
+  const [open, setOpen] = useState<Record<string, boolean>>({});
   return (
     <Screen header={<Header title={t`Open-source licenses`} />}>
       <FlatList<{ name: string; license: string; text: string }>
@@ -27,10 +28,10 @@ export function LicensesScreen(): ReactElement {
             <Row
               label={name}
               detail={license}
-              expanded={text ? open === name : undefined}
-              onPress={text ? () => setOpen(open === name ? null : name) : undefined}
+              expanded={text ? !!open[name] : undefined}
+              onPress={text ? () => setOpen({ ...open, [name]: !open[name] }) : undefined}
             />
-            {open === name && (
+            {open[name] && (
               <Text selectable variant="caption" color="muted" style={styles.text}>
                 {unwrap(text)}
               </Text>
