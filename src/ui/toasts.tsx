@@ -57,13 +57,13 @@ export function ToastHost(): ReactElement {
   return <Toaster position="bottom-center" offset={CLEARANCE} swipeToDismissDirection="left" animation={ANIMATION} />;
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, textScale }) => ({
   margin: { alignItems: 'center', paddingHorizontal: space.lg },
   toast: {
     maxWidth: '100%',
     minHeight: TARGET + space.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
+    // Large text needs the whole width, so the action goes under it.
+    ...(textScale > 1.5 ? { alignItems: 'flex-end' } : { flexDirection: 'row', alignItems: 'center' }),
     borderRadius: radius.md,
     backgroundColor: colors.text,
     boxShadow: FLOATING_SHADOW,
