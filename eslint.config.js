@@ -22,6 +22,9 @@ const forbid = (folder, group) => ({
   },
 });
 
+/** A feature imports only those before it. */
+const features = 'app nodes photos editor search item viewer transfer ads intake trash settings group shell'.split(' ');
+
 module.exports = defineConfig([
   {
     ignores: ['.toolchain', '.cache', '.expo', 'dist', 'android', 'ios', 'assets', 'test-results', 'playwright-report'],
@@ -97,7 +100,12 @@ module.exports = defineConfig([
   forbid('src/data', [...['platform', 'features', 'ui'].flatMap(layer), ...frameworks, 'node:*']),
   forbid('src/platform', ['data', 'features', 'ui'].flatMap(layer)),
   forbid('src/ui', ['data', 'features'].flatMap(layer)),
-  forbid('src/features', []),
+  ...features.map((name, at) =>
+    forbid(
+      `src/features/${name}`,
+      features.slice(at + 1).map((later) => `@/features/${later}/*`),
+    ),
+  ),
   forbid('app', ['core', 'data', 'ui'].flatMap(layer)),
   forbid('model', ['data', 'platform', 'features', 'ui'].flatMap(layer)),
 ]);
