@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { UserError } from '@/core/errors';
 import { MAX_DEPTH } from '@/core/limits';
 import { discardDraft, getDraft, keepDraft } from '@/data/actions/drafts';
-import { addPhotoToItem, draftOf, saveItem } from '@/data/actions/items';
+import { addPhotosToItem, draftOf, saveItem } from '@/data/actions/items';
 import { moveNodes, reorderNode, sortGroup } from '@/data/actions/move';
 import { addTags, createGroup, renameNode } from '@/data/actions/nodes';
 import { stagePhoto } from '@/data/actions/photos';
@@ -136,7 +136,7 @@ export const ACTIONS: Record<string, [weight: number, Action]> = {
     async ({ store, model, random }) => {
       const [from, to] = [random.pick(model.live('item')), random.pick(model.live('item'))];
       if (from === to || from.photos.length === 0 || to.photos.length >= 10) return;
-      await addPhotoToItem(store, to.id, (await getImages(store, from.id))[0]);
+      await addPhotosToItem(store, to.id, [(await getImages(store, from.id))[0]]);
       to.photos.push(from.photos[0]);
     },
   ],

@@ -1,7 +1,7 @@
 import { inspectBackup } from '@/core/backup/inspect';
 import { previewImport } from '@/core/import/importFile';
 import { getDraft, keepDraft } from '@/data/actions/drafts';
-import { addPhotoToItem, draftOf, saveItem } from '@/data/actions/items';
+import { addPhotosToItem, draftOf, saveItem } from '@/data/actions/items';
 import { moveNodes, reorderNode, sortGroup } from '@/data/actions/move';
 import { addTags, createGroup, renameNode } from '@/data/actions/nodes';
 import { stagePhoto } from '@/data/actions/photos';
@@ -129,8 +129,8 @@ export const SCENARIOS: Record<string, Scenario> = {
       keepDraft(store, newDraft('home', 'fork', { photos: [await stagePhoto(store, fakePhoto(10))] })),
     long: true,
   },
-  "add another item's photo": {
-    act: async (store) => addPhotoToItem(store, 'plate', (await getImages(store, 'mug'))[0]),
+  "add another item's photos": {
+    act: async (store) => addPhotosToItem(store, 'plate', await getImages(store, 'mug')),
     long: true,
   },
   'new group': { act: (store) => createGroup(store, { parentId: 'kyoto', name: 'gion' }), long: true },

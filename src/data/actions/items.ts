@@ -95,12 +95,19 @@ export async function saveItem(store: Store, draft: ItemDraft): Promise<TreeNode
   return item;
 }
 
-export async function addPhotoToItem(store: Store, itemId: string, photo: StoredPhoto): Promise<void> {
+/** `draftId` names a draft that gives its photos away, and so ends with this commit. */
+export async function addPhotosToItem(
+  store: Store,
+  itemId: string,
+  photos: StoredPhoto[],
+  draftId?: string,
+): Promise<void> {
   const images = await store.write(async (tx, tree) => {
     await tree.liveNode(itemId);
     const current = await imagesOfItems(tx, [itemId]);
-    const images = await setImages(store, tx, itemId, current, [...current, photo]);
+    const images = await setImages(store, tx, itemId, current, [...current, ...photos]);
     tree.update(itemId, { ...photoFields(images), updatedAt: timestamp(store) });
+    if (draftId) tx.run(deleteDraft(draftId));
     return images;
   });
   for (const image of images) store.inUse.delete(image.id);

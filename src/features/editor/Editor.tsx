@@ -6,8 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useRef, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import type { TreeNode } from '@/core/records';
-import { discardDraft } from '@/data/actions/drafts';
-import { addPhotoToItem, saveItem } from '@/data/actions/items';
+import { addPhotosToItem, saveItem } from '@/data/actions/items';
 import { groupAddress, itemAddress } from '@/features/app/addresses';
 import { useSettings, useStore } from '@/features/app/services';
 import { Button } from '@/ui/Button';
@@ -66,10 +65,7 @@ export function Editor({ session, isNew, resumed, openedFrom }: Props): ReactEle
   };
   const giveTo = async (item: TreeNode): Promise<void> => {
     const [id, name] = [item.id, briefName(item.name)];
-    const given = await session.finish(async (final) => {
-      for (const photo of final.photos) await addPhotoToItem(store, id, photo);
-      await discardDraft(store, final.id);
-    });
+    const given = await session.finish((final) => addPhotosToItem(store, id, final.photos, final.id));
     if (!given) return;
     showDone(t`Added to “${name}”`);
     leave(() => router.replace(itemAddress(id)));

@@ -7,7 +7,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { meets } from '@/core/photo/sensitivity';
 import type { TreeNode } from '@/core/records';
-import { addPhotoToItem } from '@/data/actions/items';
+import { addPhotosToItem } from '@/data/actions/items';
 import type { PhotoHit } from '@/data/photoSearch/service';
 import { updateSettings } from '@/data/settings';
 import { usePhotoSearch, useSettings, useStore } from '@/features/app/services';
@@ -55,7 +55,7 @@ export function PhotoResultList({ query, hits, unindexed, addedTo, onAdded, onCh
       action: t`Add photo`,
     });
     if (!agreed) return;
-    await addPhotoToItem(store, id, query.photo!);
+    await addPhotosToItem(store, id, [query.photo!]);
     onAdded(id);
     showDone(t`Added to “${name}”`);
   };
