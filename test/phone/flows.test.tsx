@@ -3,6 +3,8 @@ import { Linking, Share } from 'react-native';
 
 import { createGroup } from '@/data/actions/nodes';
 import { getSettings } from '@/data/settings';
+import { storePhoto } from '@/features/photos/storePhoto';
+import { pickPhotos } from '@/platform/picker';
 import { redirectSystemPath } from '@/platform/share/systemLink';
 import { lightColors } from '@/ui/theme';
 
@@ -118,6 +120,16 @@ it('finds an item from an upside-down, darker photo', async () => {
   const best = within(await eventually(() => screen.getAllByTestId('result')[0]));
   expect(best.getByText('Dots')).toBeOnTheScreen();
   expect(best.getByTestId('result-percent')).toHaveTextContent(/(8\d|9\d|100)%/);
+});
+
+it('stores a picked photo twice, as a search does whose scope changes meanwhile', async () => {
+  phone.chosen = [await device.picture('scene.jpg')];
+  const [picked] = (await pickPhotos('library', 1)).photos;
+  await withCollection(async (store) => {
+    for (const { file } of await Promise.all([storePhoto(store, picked), storePhoto(store, picked)])) {
+      expect(await store.files.exists(file)).toBe(true);
+    }
+  });
 });
 
 it('opens an item’s map link, shares its photo, and shows the photo in full screen', async () => {
