@@ -1,6 +1,6 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import { shorten } from '@/core/import/fitText';
+import { shorten } from '@/core/text/length';
 
 export const PATH_SEPARATOR = '›';
 

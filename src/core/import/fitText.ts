@@ -1,11 +1,7 @@
 import { MAX_DESCRIPTION_LENGTH, MAX_LINK_LENGTH, MAX_NAME_LENGTH, MAX_TAG_LENGTH, MAX_TAGS } from '../limits';
 import type { ItemText } from '../records';
 import { cleanItemText, cleanName, nameProblem } from '../text/itemText';
-import { fitsVisible, truncateVisible } from '../text/length';
-
-export function shorten(text: string, limit: number): string {
-  return fitsVisible(text, limit) ? text : `${truncateVisible(text, limit - 1).trimEnd()}…`;
-}
+import { fitsVisible, shorten } from '../text/length';
 
 export function isUsableName(text: string): boolean {
   return nameProblem(shorten(text, MAX_NAME_LENGTH)) === null;

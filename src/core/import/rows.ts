@@ -1,9 +1,9 @@
 import { removeGuard } from '../export/csvCells';
 import { splitEscaped } from '../export/escapedList';
 import { createPacer, type TaskOptions } from '../task';
+import { shorten } from '../text/length';
 import { headerLabel, headerRank, isTakeoutList, isTotalRow, type Meaning } from './columns';
 import { type DateOrder, orderShownBy, parseDate } from './dates';
-import { shorten } from './fitText';
 import { bodyOf, headerOf, isOwnExport, type Mapping } from './mapping';
 import { fileStem, type ImportPlan, MAX_ENTRY_LENGTH } from './model';
 import { type Folder, PlanBuilder } from './planBuilder';

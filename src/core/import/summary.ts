@@ -1,6 +1,7 @@
 import { MAX_DEPTH, MAX_NAME_LENGTH } from '../limits';
 import { cleanName } from '../text/itemText';
-import { isUsableName, shorten } from './fitText';
+import { shorten } from '../text/length';
+import { isUsableName } from './fitText';
 import type { ImportPreview } from './importFile';
 import { fileStem } from './model';
 

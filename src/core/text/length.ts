@@ -18,3 +18,8 @@ export function truncateVisible(text: string, limit: number): string {
 export function fitsVisible(text: string, limit: number): boolean {
   return truncateVisible(text, limit).length === text.length;
 }
+
+/** With an ellipsis where it cuts. */
+export function shorten(text: string, limit: number): string {
+  return fitsVisible(text, limit) ? text : `${truncateVisible(text, limit - 1).trimEnd()}…`;
+}

@@ -1,7 +1,8 @@
-import { fitText, shorten } from '@/core/import/fitText';
+import { fitText } from '@/core/import/fitText';
 import { MAX_NAME_LENGTH } from '@/core/limits';
 import type { ItemText } from '@/core/records';
 import { cleanItemText, cleanName } from '@/core/text/itemText';
+import { shorten } from '@/core/text/length';
 import { openableLink, splitLinks } from '@/core/text/links';
 
 /** A link at either end of the text is lifted out. One inside a sentence stays there too. */

@@ -1,4 +1,4 @@
-import { shorten } from '@/core/import/fitText';
+import { shorten } from '@/core/text/length';
 import { formatPath } from '@/ui/format';
 
 const LINE_LENGTH = 40;

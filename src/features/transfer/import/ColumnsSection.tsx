@@ -3,7 +3,7 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import type { Meaning } from '@/core/import/columns';
-import { shorten } from '@/core/import/fitText';
+import { shorten } from '@/core/text/length';
 import type { Sheet } from '@/core/import/importFile';
 import { attempt } from '@/ui/feedback';
 import { choose } from '@/ui/menu';
