@@ -1,7 +1,7 @@
 import type { ByteSource } from '../ports/bytes';
 import { createPacer, type TaskOptions } from '../task';
 import { type Archive, openArchive } from './archive';
-import type { BackupHeader } from './format';
+import type { BackupHeader, BackupNode } from './format';
 import { PhotoProblem } from './photoProblem';
 import { largerThanDeclared } from './problems';
 import { locatePhoto, readCollection } from './read';
@@ -29,27 +29,28 @@ export async function inspectBackup(sources: ByteSource[], options: InspectOptio
   let packedBytes = 0;
   let readBytes = 0;
 
-  const header = await readCollection(
-    archive,
-    pace,
-    (node) => {
-      tree.add(node);
-      counts[node.type === 'group' ? 'groups' : 'items'] += 1;
-      for (const photo of node.photos) {
-        try {
-          const [full, thumbnail] = locatePhoto(archive, node.name, photo);
-          // Entries that share their bytes would unpack to far more than the file holds.
-          packedBytes += full.packedSize + thumbnail.packedSize;
-          if (packedBytes > archive.size) throw largerThanDeclared(photo.file);
-          counts.photos += 1;
-          counts.photoBytes += photo.bytes;
-        } catch (error) {
-          if (!(options.skipBadPhotos && error instanceof PhotoProblem)) throw error;
-        }
+  function check(node: BackupNode): void {
+    tree.add(node);
+    counts[node.type === 'group' ? 'groups' : 'items'] += 1;
+    for (const photo of node.photos) {
+      try {
+        const [full, thumbnail] = locatePhoto(archive, node.name, photo);
+        // Entries that share their bytes would unpack to far more than the file holds.
+        packedBytes += full.packedSize + thumbnail.packedSize;
+        if (packedBytes > archive.size) throw largerThanDeclared(photo.file);
+        counts.photos += 1;
+        counts.photoBytes += photo.bytes;
+      } catch (error) {
+        if (!(options.skipBadPhotos && error instanceof PhotoProblem)) throw error;
       }
-    },
-    (count) => options.onProgress?.((readBytes += count), archive.collection.size),
+    }
+  }
+
+  const reading = readCollection(archive, pace, (count) =>
+    options.onProgress?.((readBytes += count), archive.collection.size),
   );
+  let step = await reading.next();
+  for (; !step.done; step = await reading.next()) step.value.forEach(check);
   tree.finish();
-  return { ...header, ...counts, archive };
+  return { ...step.value, ...counts, archive };
 }

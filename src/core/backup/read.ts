@@ -12,13 +12,12 @@ const MAX_PHOTO_BYTES = 32 * 1024 * 1024;
 
 const PATHS = ['$.format', '$.version', '$.createdAt', '$.settings', '$.nodes.*'];
 
-/** Streams collection.json. Each valid node goes to `visit`, and the header is the result. */
-export async function readCollection(
+/** Streams the valid nodes of collection.json, a few at a time. The header is the result. */
+export async function* readCollection(
   archive: Archive,
   pace: () => Promise<void>,
-  visit: (node: format.BackupNode) => void | Promise<void>,
   onBytes?: (count: number) => void,
-): Promise<format.BackupHeader> {
+): AsyncGenerator<format.BackupNode[], format.BackupHeader> {
   const fields: Record<string, unknown> = {};
   const requireOwnFormat = (): void => {
     if (fields.format !== format.FORMAT) throw problems.notBackup(archive.collection.source.name);
@@ -34,6 +33,7 @@ export async function readCollection(
 
   try {
     for await (const values of streamJson(chunks(), PATHS, MAX_NODE_BYTES)) {
+      const nodes: format.BackupNode[] = [];
       for (const { key = '', value } of values) {
         if (typeof key === 'string') {
           fields[key] = value;
@@ -42,8 +42,9 @@ export async function readCollection(
         requireOwnFormat();
         const node = toBackupNode(value);
         if (!node) throw problems.badRecord(key + 1);
-        await visit(node);
+        nodes.push(node);
       }
+      yield nodes;
     }
   } catch (error) {
     if (error instanceof OversizedJsonValue) throw problems.largerThanDeclared(format.COLLECTION_FILE);

@@ -24,7 +24,7 @@ export async function writeZip(
   const advance = (steps: number): void => onProgress?.(Math.min((done += steps), total), total);
 
   const leftOut = new Set<string>();
-  for await (const { images } of collection.walk()) {
+  for await (const { images } of counts.photos > 0 ? collection.walk() : []) {
     for (const image of images) {
       if (!(await addPhoto(zip, collection, image))) leftOut.add(image.id);
       advance(NODES_PER_PHOTO);

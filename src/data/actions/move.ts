@@ -1,66 +1,22 @@
 import type { NodeType } from '@/core/records';
-import { comparator, keyBetween, sortInSteps, type SortOrder } from '@/core/tree/order';
+import { comparator, sortInSteps, type SortOrder } from '@/core/tree/order';
 
-import type { NodeDocument } from '../schema/documents';
 import type { Store } from '../store';
-import type { Transaction } from '../transaction';
-import { readChildIds } from '../tree/children';
+import { readIndex } from '../tree/children';
+import { renumber, shift } from '../tree/siblingOrder';
 import { undoWith, type Undo } from './undo';
-
-type Neighbours = [before: number | undefined, after: number | undefined];
 
 const TYPES: NodeType[] = ['group', 'item'];
 
-async function renumber(tx: Transaction, orderedIds: string[]): Promise<void> {
-  for (const [index, node] of (await tx.nodes.getAll(orderedIds)).entries()) {
-    if (node.sortKey !== index + 1) tx.nodes.put({ ...node, sortKey: index + 1 });
-    await tx.pace();
-  }
-}
-
-/** The keys on either side of a place among the node's siblings. They are counted from the nearer end of the list. */
-async function keysAround(tx: Transaction, node: NodeDocument, index: number, siblings: number): Promise<Neighbours> {
-  const fromEnd = index > siblings / 2;
-  const skipped = fromEnd ? siblings - index : index;
-  const direction = fromEnd ? 'DESC' : 'ASC';
-  const keys = await tx.sql.column<number>(
-    `SELECT sortKey FROM nodes WHERE parentId = ? AND type = ? AND id != ?
-     ORDER BY sortKey ${direction}, id ${direction} LIMIT 2 OFFSET ?`,
-    [node.parentId, node.type, node.id, Math.max(0, skipped - 1)],
-  );
-  const [outer, inner] = skipped === 0 ? [undefined, keys[0]] : keys;
-  return fromEnd ? [inner, outer] : [outer, inner];
-}
-
-/** Returns a sortKey that stands for the node's former place. */
-async function placeAt(
-  tx: Transaction,
-  node: NodeDocument,
-  parent: NodeDocument,
-  wantedIndex: number,
-): Promise<number> {
-  const siblings = (node.type === 'group' ? parent.groupCount : parent.itemCount) - 1;
-  const index = Math.max(0, Math.min(wantedIndex, siblings));
-  const [before, after] = await keysAround(tx, node, index, siblings);
-  if ((before ?? -Infinity) < node.sortKey && node.sortKey < (after ?? Infinity)) return node.sortKey;
-  const sortKey = keyBetween(before, after);
-  if (sortKey !== null) {
-    tx.nodes.put({ ...node, sortKey });
-    return node.sortKey;
-  }
-
-  const ids = await readChildIds(tx.sql, parent.id, node.type);
-  const formerIndex = ids.indexOf(node.id);
-  ids.splice(index, 0, ...ids.splice(formerIndex, 1));
-  await renumber(tx, ids);
-  return formerIndex + (index < formerIndex ? 1.5 : 0.5);
-}
-
-/** `toIndex` is where the node ends up among its siblings of one type. */
-export async function reorderNode(store: Store, id: string, toIndex: number): Promise<Undo> {
+/**
+ * `toIndex` is where the node ends up among its siblings of one type. A caller that knows where it stands now says so
+ * with `fromIndex`, which spares counting along the list.
+ */
+export async function reorderNode(store: Store, id: string, toIndex: number, fromIndex?: number): Promise<Undo> {
   const from = await store.write(async (tx, tree) => {
     const node = await tree.liveNode(id);
-    return { parentId: node.parentId, sortKey: await placeAt(tx, node, tree.node(node.parentId), toIndex) };
+    const steps = toIndex - (fromIndex ?? (await readIndex(tx.sql, id)));
+    return { parentId: node.parentId, sortKey: await shift(tx, node, toIndex <= 0 && steps < 0 ? -Infinity : steps) };
   });
 
   return undoWith(store, async (_, tree) => {
@@ -95,19 +51,20 @@ export async function sortGroup(store: Store, groupId: string, order: SortOrder,
   const before = new Map<NodeType, string[]>();
   await store.write(async (tx, tree) => {
     await tree.liveNode(groupId);
-    for (const type of TYPES) {
-      const ids = await readChildIds(tx.sql, groupId, type);
-      before.set(type, ids);
-      const sorted = await sortInSteps(await tx.nodes.getAll(ids), comparator(order, locale), tx.pace);
-      const sortedIds = sorted.map((node) => node.id);
-      await renumber(tx, sortedIds);
-    }
+    const compare = comparator(order, locale);
+    const arrange = async (ids: string[]): Promise<string[]> =>
+      (await sortInSteps(await tx.nodes.getAll(ids), compare, tx.pace)).map((node) => node.id);
+    for (const type of TYPES) before.set(type, await renumber(tx, groupId, type, arrange));
   });
 
   return undoWith(store, async (tx) => {
     for (const [type, earlier] of before) {
-      const present = new Set(await readChildIds(tx.sql, groupId, type));
-      await renumber(tx, [...new Set([...earlier.filter((id) => present.has(id)), ...present])]);
+      // Children that have left since are not read, and those that have come go last.
+      await renumber(tx, groupId, type, async (ids) => {
+        const stayed = earlier.filter((id) => tx.nodes.peek(id)?.parentId === groupId);
+        await tx.pace();
+        return [...new Set(stayed.concat(ids))];
+      });
     }
   });
 }

@@ -1,7 +1,9 @@
 import type { StoredPhoto } from '@/core/records';
-import { createPacer, stopIfCancelled, type TaskOptions } from '@/core/task';
+import { createPacer, stopIfCancelled } from '@/core/task';
 
+import { readCommitSize, weightOf } from '../commitSize';
 import { Anchor } from '../schema/documents';
+import { DOCUMENTS_PER_STEP } from '../sqlite/pendingWrites';
 import { HiddenTree, type Counts, type StagedNode } from '../staging/hiddenTree';
 import { findOriginals } from '../staging/origins';
 import { publishAddition, publishReplacement, type PublishOptions } from '../staging/publish';
@@ -25,19 +27,25 @@ export interface Published {
   topIds: string[];
 }
 
+interface AddOptions {
+  signal?: AbortSignal;
+  /** Told how many nodes each commit has taken. */
+  onCommit?: (nodes: number) => void;
+}
+
 /** An import or a restore under way. Nothing of it shows until `publish` commits. */
 export interface Staging {
   addPhoto(photo: PhotoBytes): Promise<StoredPhoto>;
-  /** Parents before their children, siblings in order. After a failure the staging can only be discarded. */
-  add(nodes: StagedNode[], options?: TaskOptions): Promise<void>;
+  /**
+   * Parents before their children, siblings in order. It commits as often as the size of the job asks for, and at the
+   * end, so give it all the nodes in one call. After a failure the staging can only be discarded.
+   */
+  add(nodes: Iterable<StagedNode> | AsyncIterable<StagedNode>, options?: AddOptions): Promise<void>;
   publish(options?: PublishOptions): Promise<Published>;
   /** Deletes whatever was not published. */
   discard(): Promise<void>;
 }
 
-/** Each commit rewrites much of the indexes, so commits grow with the job, up to about a second's work. */
-const SMALLEST_COMMIT = 1000;
-const LARGEST_COMMIT = 8000;
 const PHOTO_IDS_PER_COMMIT = 64;
 
 /** The origins that the collection has already. */
@@ -69,6 +77,16 @@ export async function beginStaging(store: Store, plan: StagingPlan): Promise<Sta
     for (const id of ids) store.inUse.delete(id);
   }
 
+  async function commit(batch: StagedNode[], { signal, onCommit }: AddOptions): Promise<void> {
+    checkOpen();
+    stopIfCancelled(signal);
+    await store.write((tx, tree) => hidden.add(tx, tree, batch), signal);
+    const photoIds = batch.flatMap((node) => node.photos ?? []).map((photo) => photo.id);
+    release(photoIds);
+    for (const id of photoIds) unclaimed.delete(id);
+    onCommit?.(batch.length);
+  }
+
   async function end(): Promise<void> {
     open = false;
     release([...unclaimed, ...hidden.holders.values()]);
@@ -88,23 +106,23 @@ export async function beginStaging(store: Store, plan: StagingPlan): Promise<Sta
       return writePhoto(store, reserved.pop() as string, photo);
     },
 
-    async add(nodes, { signal, onProgress } = {}) {
-      for (let done = 0; done < nodes.length;) {
-        checkOpen();
-        const staged = hidden.added.groups + hidden.added.items;
-        const batch = nodes.slice(done, done + Math.max(SMALLEST_COMMIT, Math.min(staged, LARGEST_COMMIT)));
-        done += batch.length;
-        try {
-          stopIfCancelled(signal);
-          await store.write((tx, tree) => hidden.add(tx, tree, batch), signal);
-        } catch (error) {
-          open = false;
-          throw error;
+    async add(nodes, options = {}) {
+      const pace = createPacer();
+      const batch: StagedNode[] = [];
+      try {
+        let room = await readCommitSize(store.sql);
+        for await (const node of nodes) {
+          batch.push(node);
+          room -= weightOf(node.fullText ?? '', node.photos?.length ?? 0);
+          if (batch.length % DOCUMENTS_PER_STEP === 0) await pace();
+          if (room > 0) continue;
+          await commit(batch.splice(0), options);
+          room = await readCommitSize(store.sql);
         }
-        const photoIds = batch.flatMap((node) => node.photos ?? []).map((photo) => photo.id);
-        release(photoIds);
-        for (const id of photoIds) unclaimed.delete(id);
-        onProgress?.(done, nodes.length);
+        if (batch.length > 0) await commit(batch, options);
+      } catch (error) {
+        open = false;
+        throw error;
       }
     },
 

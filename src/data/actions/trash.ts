@@ -11,7 +11,7 @@ import { Anchor, toNode, type NodeDocument } from '../schema/documents';
 import type { Reader } from '../sqlite/connection';
 import type { Store } from '../store';
 import type { Transaction } from '../transaction';
-import { readAllChildIds } from '../tree/children';
+import { hasChildren, readAllChildIds, readIds } from '../tree/children';
 import type { TreeEditor } from '../tree/treeEditor';
 import { watch } from '../watch';
 import { tidy } from './photos';
@@ -116,7 +116,7 @@ async function condemn(tx: Transaction, ids: string[]): Promise<void> {
 }
 
 function idsDeletedBy(tx: Transaction, clock: number): Promise<string[]> {
-  return tx.sql.column<string>('SELECT id FROM nodes WHERE parentId = ? AND sortKey <= ?', [Anchor.trash, clock]);
+  return readIds(tx.sql, 'SELECT id FROM nodes WHERE parentId = ? AND sortKey <= ?', [Anchor.trash, clock]);
 }
 
 /** Deletes entries of the trash for good, with their photos and features. Other ids are ignored. */
@@ -132,7 +132,7 @@ export async function emptyTrash(store: Store): Promise<void> {
 
 export function expireTrash(store: Store): Promise<void> {
   return store.write(async (tx) => {
-    const any = await tx.sql.column('SELECT 1 FROM nodes WHERE parentId = ? LIMIT 1', [Anchor.trash]);
-    if (any.length > 0) await condemn(tx, await idsDeletedBy(tx, (await advanceTrashClock(store, tx)) - TRASH_MS));
+    if (!(await hasChildren(tx.sql, Anchor.trash))) return;
+    await condemn(tx, await idsDeletedBy(tx, (await advanceTrashClock(store, tx)) - TRASH_MS));
   });
 }

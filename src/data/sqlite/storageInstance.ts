@@ -71,21 +71,23 @@ export class SqliteStorageInstance<Doc> implements RxStorageInstance<Doc, object
     context: string,
     { erase = false } = {},
   ): WritePlan & { errors: RxStorageWriteError<Doc>[] } {
+    const storedById = new Map(stored.map((document) => [this.idOf(document), document]));
     const { bulkInsertDocs, bulkUpdateDocs, errors, eventBulk, newestRow } = categorizeBulkWriteRows<Doc>(
       this,
       this.table.primaryKey as StringKeys<Doc>,
-      new Map(stored.map((document) => [this.idOf(document), document])),
+      storedById,
       rows,
       context,
     );
     const inserted = bulkInsertDocs.map((row) => row.document);
     const updated = bulkUpdateDocs.map((row) => row.document);
-    const replaced = updated.filter((document) => !(erase && document._deleted));
+    const kept = updated.filter((document) => !(erase && document._deleted));
+    const before = kept.flatMap((document) => storedById.get(this.idOf(document)) ?? []);
     const erased = updated.filter((document) => erase && document._deleted).map((document) => this.idOf(document));
 
     const statements: Statement[] = [];
-    if (inserted.length > 0) statements.push(this.table.write('INSERT', inserted));
-    if (replaced.length > 0) statements.push(this.table.write('REPLACE', replaced));
+    if (inserted.length > 0) statements.push(this.table.insert(inserted));
+    if (kept.length > 0) statements.push(this.table.update(before, kept));
     if (erased.length > 0) statements.push(this.table.erase(erased));
 
     const announce = (): void => {

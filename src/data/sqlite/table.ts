@@ -2,7 +2,8 @@ import type { RxJsonSchema } from 'rxdb/plugins/core';
 
 import { IN_LIST, RECORDS, type Statement } from './connection';
 
-type Schema = Pick<RxJsonSchema<Record<string, unknown>>, 'primaryKey' | 'properties' | 'required' | 'indexes'>;
+type Fields = Record<string, unknown>;
+type Schema = Pick<RxJsonSchema<Fields>, 'primaryKey' | 'properties' | 'required' | 'indexes'>;
 
 const SQL_TYPES: Record<string, string> = { string: 'TEXT', number: 'REAL', integer: 'INTEGER' };
 
@@ -11,6 +12,7 @@ export class Table {
   readonly primaryKey: string;
   private readonly indexes: string[][];
   private readonly fields: string[];
+  private readonly columns: string[];
 
   constructor(
     readonly name: string,
@@ -22,6 +24,7 @@ export class Table {
       .map((index) => [index].flat().filter((field) => !field.startsWith('_') && field !== this.primaryKey))
       .filter((fields) => fields.length > 0);
     this.fields = [...new Set([this.primaryKey, ...this.indexes.flat()])];
+    this.columns = [...this.fields, '_deleted'];
   }
 
   /** The JavaScript type of a field that SQL can compare as RxDB does: it has a column, and is never absent. */
@@ -45,17 +48,26 @@ export class Table {
     return [table, ...indexes].join(';\n');
   }
 
-  write(verb: 'INSERT' | 'REPLACE', documents: object[]): Statement {
-    const fields = [...this.fields, '_deleted'];
-    const values = fields.map((field) => `fields ->> '$.${field}'`).join(', ');
-    return [
-      `${verb} INTO "${this.name}" (${quoted(fields)}, data) SELECT ${values}, value FROM ${RECORDS}`,
-      [JSON.stringify(documents)],
-    ];
+  insert(documents: object[]): Statement {
+    return [this.insertion(), [JSON.stringify(documents)]];
+  }
+
+  /** Rows stay where they lie, and an index is left alone unless one of its fields has changed. */
+  update(before: object[], after: object[]): Statement {
+    const changed = this.columns.filter((field) =>
+      after.some((document, i) => (document as Fields)[field] !== (before[i] as Fields)[field]),
+    );
+    const assignments = [...changed, 'data'].map((column) => `"${column}" = excluded."${column}"`).join(', ');
+    return [`${this.insertion()} WHERE true ON CONFLICT DO UPDATE SET ${assignments}`, [JSON.stringify(after)]];
   }
 
   erase(ids: string[]): Statement {
     return [`DELETE FROM "${this.name}" WHERE "${this.primaryKey}" ${IN_LIST}`, [JSON.stringify(ids)]];
+  }
+
+  private insertion(): string {
+    const values = this.columns.map((field) => `fields ->> '$.${field}'`).join(', ');
+    return `INSERT INTO "${this.name}" (${quoted(this.columns)}, data) SELECT ${values}, value FROM ${RECORDS}`;
   }
 
   private isRequired(field: string): boolean {

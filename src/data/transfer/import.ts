@@ -31,20 +31,17 @@ export async function importPlan(
   { signal, onProgress }: TaskOptions = {},
 ): Promise<Published> {
   const wrapper = groupName !== null && (await bringsNewTop(store, plan)) ? wrapperGroup(groupName) : null;
-  const topKey = wrapper?.key ?? null;
+  const total = plan.nodes.length + (wrapper ? 1 : 0);
+  let done = 0;
+
+  function* nodes(): Generator<StagedNode> {
+    if (wrapper) yield wrapper;
+    for (const node of plan.nodes) yield toStaged(node, wrapper?.key ?? null);
+  }
+
   const staging = await beginStaging(store, { mode: 'add', parentId: (await getSettings(store)).rootId });
   try {
-    if (wrapper) await staging.add([wrapper]);
-    let done = 0;
-    for (const batch of chunks(plan.nodes, BATCH_NODES)) {
-      const report = (part: number, whole: number): void =>
-        onProgress?.(done + (batch.length * part) / whole, plan.nodes.length);
-      await staging.add(
-        batch.map((node) => toStaged(node, topKey)),
-        { signal, onProgress: report },
-      );
-      done += batch.length;
-    }
+    await staging.add(nodes(), { signal, onCommit: (count) => onProgress?.((done += count), total) });
     stopIfCancelled(signal);
     return await staging.publish();
   } finally {

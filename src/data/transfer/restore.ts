@@ -15,8 +15,6 @@ export interface Restored extends Published {
   photosLeftOut: number;
 }
 
-const BATCH_NODES = 500;
-const BATCH_PHOTOS = 100;
 /** How many nodes take about as long as one photo, for an even progress bar. */
 const NODES_PER_PHOTO = 50;
 
@@ -32,6 +30,7 @@ export async function restoreBackup(
   const pace = createPacer(signal);
   const total = backup.groups + backup.items + backup.photos * NODES_PER_PHOTO;
   let done = 0;
+  const advance = (steps: number): void => onProgress?.(Math.min((done += steps), total), total);
   let photosLeftOut = 0;
   const { rootId } = await getSettings(store);
   const staging = await beginStaging(store, how.mode === 'add' ? { mode: 'add', parentId: rootId } : how);
@@ -50,31 +49,27 @@ export async function restoreBackup(
     return stored;
   }
 
-  async function stage(nodes: BackupNode[]): Promise<void> {
-    const present = how.mode === 'add' ? await findPresent(store, nodes.map(originOf)) : new Set();
-    const staged: StagedNode[] = [];
-    for (const node of nodes) {
-      const { id, parentId, type, name, description, link, tags, fullText, createdAt, updatedAt, layout } = node;
-      const origin = originOf(node);
-      const photos = present.has(origin) ? [] : await unpackPhotos(node);
-      const text = type === 'item' ? { name, description, link, tags, fullText } : { name };
-      staged.push({ key: id, parentKey: parentId, type, origin, ...text, createdAt, updatedAt, layout, photos });
-      onProgress?.(Math.min((done += 1 + node.photos.length * NODES_PER_PHOTO), total), total);
+  /** The origins among these nodes whose photos need no unpacking, because the collection has the item. */
+  function skipped(nodes: BackupNode[]): Promise<Set<string>> {
+    return findPresent(store, how.mode === 'add' ? nodes.filter(({ photos }) => photos.length > 0).map(originOf) : []);
+  }
+
+  async function* stagedNodes(): AsyncGenerator<StagedNode> {
+    for await (const nodes of readCollection(backup.archive, pace)) {
+      const present = await skipped(nodes);
+      for (const node of nodes) {
+        const { id, parentId, type, name, description, link, tags, fullText, createdAt, updatedAt, layout } = node;
+        const origin = originOf(node);
+        const photos = present.has(origin) ? [] : await unpackPhotos(node);
+        if (node.photos.length > 0) advance(node.photos.length * NODES_PER_PHOTO);
+        const text = type === 'item' ? { name, description, link, tags, fullText } : { name };
+        yield { key: id, parentKey: parentId, type, origin, ...text, createdAt, updatedAt, layout, photos };
+      }
     }
-    await staging.add(staged, { signal });
   }
 
   try {
-    const batch: BackupNode[] = [];
-    let batchPhotos = 0;
-    await readCollection(backup.archive, pace, async (node) => {
-      batch.push(node);
-      batchPhotos += node.photos.length;
-      if (batch.length < BATCH_NODES && batchPhotos < BATCH_PHOTOS) return;
-      batchPhotos = 0;
-      await stage(batch.splice(0));
-    });
-    await stage(batch);
+    await staging.add(stagedNodes(), { signal, onCommit: advance });
     stopIfCancelled(signal);
     const { layout, ...settings } = backup.settings;
     return { ...(await staging.publish(how.mode === 'replace' ? { settings, layout } : {})), photosLeftOut };

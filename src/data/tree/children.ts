@@ -1,16 +1,28 @@
+import type { SqlValue } from '@/core/ports/sql';
 import type { NodeType } from '@/core/records';
 
 import type { Reader } from '../sqlite/connection';
 
-/** Picks a group's children of one type. The id settles equal keys, which a restore from the trash can cause. */
-const CHILDREN = 'WHERE parentId = ? AND type = ? ORDER BY sortKey, id';
+const CHILDREN = 'SELECT id FROM nodes WHERE parentId = ? AND type = ?';
 
-export async function readChildIds(sql: Reader, groupId: string, type: NodeType): Promise<string[]> {
-  const [json] = await sql.column<string>(`SELECT json_group_array(id) FROM (SELECT id FROM nodes ${CHILDREN})`, [
-    groupId,
-    type,
-  ]);
+/** The ids that a query selects, in its order. One text crosses from SQLite's thread far faster than many rows. */
+export async function readIds(sql: Reader, query: string, params?: SqlValue[]): Promise<string[]> {
+  const [json] = await sql.column<string>(`SELECT json_group_array(id) FROM (${query})`, params);
   return JSON.parse(json) as string[];
+}
+
+export async function hasChildren(sql: Reader, parentId: string): Promise<boolean> {
+  return (await sql.column('SELECT 1 FROM nodes WHERE parentId = ? LIMIT 1', [parentId])).length > 0;
+}
+
+/** In the user's order. The id settles equal keys, which a restore from the trash can cause. */
+export function readChildIds(sql: Reader, groupId: string, type: NodeType): Promise<string[]> {
+  return readIds(sql, `${CHILDREN} ORDER BY sortKey, id`, [groupId, type]);
+}
+
+/** In the file's order. Reading or writing a long list in any other comes back to each page many times. */
+export function readChildIdsAsStored(sql: Reader, groupId: string, type: NodeType): Promise<string[]> {
+  return readIds(sql, `${CHILDREN} ORDER BY rowid`, [groupId, type]);
 }
 
 export async function readAllChildIds(sql: Reader, groupId: string): Promise<string[]> {

@@ -1,0 +1,21 @@
+import type { Reader } from './sqlite/connection';
+
+const SMALLEST_COMMIT = 1000;
+/** About a second's work. Reads wait for that long. */
+const LARGEST_COMMIT = 10_000;
+const CHARACTERS_PER_NODE = 1000;
+
+/**
+ * How many nodes a long job should write in its next commit. Names, links and origins come in no order, so even a small
+ * commit rewrites most pages of their indexes. Commits must grow with the database, or the job's time grows with its
+ * square.
+ */
+export async function readCommitSize(sql: Reader): Promise<number> {
+  const [nodes] = await sql.column<number>(`SELECT count(*) FROM (SELECT 1 FROM nodes LIMIT ${LARGEST_COMMIT})`);
+  return Math.max(SMALLEST_COMMIT, nodes);
+}
+
+/** How many nodes this one counts for. A commit is held in memory, so photos and a long text count too. */
+export function weightOf(fullText: string, photos: number): number {
+  return 1 + photos + Math.floor(fullText.length / CHARACTERS_PER_NODE);
+}
