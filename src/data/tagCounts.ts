@@ -27,6 +27,7 @@ export async function updateTagCounts(tx: Transaction, changes: Change<NodeDocum
   };
   for (const some of chunks(changes, DOCUMENTS_PER_STEP)) {
     for (const { before, after } of some) {
+      if (before?.tags === after?.tags && before?.parentId === after?.parentId) continue;
       count(before, -1);
       count(after, 1);
     }

@@ -7,7 +7,7 @@ import { updateTextIndex } from './search/textIndex';
 import type { Reader, Statement } from './sqlite/connection';
 import { PendingWrites } from './sqlite/pendingWrites';
 import type { SqliteStorage } from './sqlite/storage';
-import type { WritePlan } from './sqlite/storageInstance';
+import type { Statements, WritePlan } from './sqlite/storageInstance';
 import { updateTagCounts } from './tagCounts';
 
 /** Which collections a commit changed. */
@@ -53,18 +53,19 @@ export class Transaction {
       settings: this.settings.changes().length > 0,
     };
     await updateTagCounts(this, nodeChanges);
-    await updateTextIndex(this, nodeChanges);
+    const textRows = await updateTextIndex(this, nodeChanges);
     if (commit.nodes && !this.isOutOfSight) this.run(addToCounters({ revision: 1 }));
     if (commit.images) this.countPhotos();
-    return this.plans(() => announce(commit));
+    return this.plans(textRows, () => announce(commit));
   }
 
-  private async *plans(announce: () => void): AsyncGenerator<WritePlan> {
+  private async *plans(textRows: Statements, announce: () => void): AsyncGenerator<WritePlan> {
     yield* this.nodes.plans((node) => validate('nodes', node));
     yield* this.images.plans((image) => validate('images', image));
     yield* this.features.plans((feature) => validate('features', feature));
     yield* this.settings.plans((settings) => validate('settings', settings));
-    yield { statements: this.statements, announce };
+    yield { statements: this.statements, announce: () => undefined };
+    yield { statements: textRows, announce };
   }
 
   private countPhotos(): void {

@@ -7,7 +7,8 @@ import { isAnchor, type NodeDocument } from './documents';
 
 const id = Joi.string().max(128);
 const text = Joi.string().allow('');
-const count = Joi.number().integer().min(0);
+// Most counts are 0 or 1, and joi passes a listed value without running the rules.
+const count = Joi.number().integer().min(0).allow(0, 1);
 const date = Joi.string().pattern(/^[+-]?\d{4,6}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?Z$/);
 const fileName = Joi.string().pattern(/^\w[\w.-]*$/);
 

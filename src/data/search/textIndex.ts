@@ -6,8 +6,9 @@ import { BLOCK_ROWS, emptySignature, hashText, NAME_AREA, OTHER_AREA, SEGMENT_RO
 
 import { readCounters, setCounters } from '../counters';
 import type { NodeDocument } from '../schema/documents';
-import { IN_LIST, RECORDS } from '../sqlite/connection';
+import { IN_LIST, RECORDS, type Statement } from '../sqlite/connection';
 import { DOCUMENTS_PER_STEP, type Change } from '../sqlite/pendingWrites';
+import type { Statements } from '../sqlite/storageInstance';
 import type { Transaction } from '../transaction';
 import { storeSignature } from './signatureTable';
 
@@ -35,18 +36,46 @@ async function readUnsignedRows(tx: Transaction, firstRow: number): Promise<Text
   return JSON.parse(json) as TextRow[];
 }
 
-async function signSegment(tx: Transaction, segment: number, rows: TextRow[]): Promise<void> {
-  const first = segment * SEGMENT_ROWS;
+async function signatureOf(tx: Transaction, rows: TextRow[]): Promise<Uint8Array> {
   const signature = emptySignature();
-  for (const [id, name, other] of rows.filter((row) => row[0] >= first && row[0] < first + SEGMENT_ROWS)) {
-    const block = Math.floor((id - first) / BLOCK_ROWS);
+  for (const [id, name, other] of rows) {
+    const block = Math.floor((id % SEGMENT_ROWS) / BLOCK_ROWS);
     sign(signature, block, NAME_AREA, name);
     for (let start = 0; start < other.length; start += PIECE_LENGTH) {
       sign(signature, block, OTHER_AREA, other.slice(start, start + PIECE_LENGTH + 2));
       await tx.pace();
     }
   }
-  tx.run(storeSignature(segment, signature));
+  return signature;
+}
+
+function textRow(id: number, node: NodeDocument): TextRow {
+  const linkHash = node.link ? hashLink(node.link) : null;
+  return [id, foldPhrase(node.name), foldOtherFields(node), node.parentId, node.id, linkHash];
+}
+
+/** Gives the nodes the rows from `firstRow` on, and signs each segment that they fill. `unsigned` is what it holds so far. */
+async function* addRows(
+  tx: Transaction,
+  nodes: NodeDocument[],
+  firstRow: number,
+  unsigned: TextRow[],
+): AsyncGenerator<Statement> {
+  let next = firstRow;
+  for (const some of chunks(nodes, DOCUMENTS_PER_STEP)) {
+    const rows = some.map((node) => textRow(next++, node));
+    yield [
+      `INSERT INTO text_rows
+       SELECT fields ->> 0, fields ->> 1, fields ->> 2, fields ->> 3, fields ->> 4, fields ->> 5 FROM ${RECORDS}`,
+      [JSON.stringify(rows)],
+    ];
+    for (const row of rows) {
+      unsigned.push(row);
+      if ((row[0] + 1) % SEGMENT_ROWS > 0) continue;
+      yield storeSignature(Math.floor(row[0] / SEGMENT_ROWS), await signatureOf(tx, unsigned.splice(0)));
+    }
+    await tx.pace();
+  }
 }
 
 /** A row names its node's group, so that a search can pass over hidden rows without reading their nodes. */
@@ -62,8 +91,10 @@ function followMoves(tx: Transaction, changes: Change<NodeDocument>[]): void {
 /**
  * New and changed text always gets the next row, so a full segment is signed once and never again. The bits of a row
  * that has gone only cause a look at its block.
+ *
+ * Returns the statements that add the new rows. Each is made when it is asked for, while SQLite runs the one before.
  */
-export async function updateTextIndex(tx: Transaction, changes: Change<NodeDocument>[]): Promise<void> {
+export async function updateTextIndex(tx: Transaction, changes: Change<NodeDocument>[]): Promise<Statements> {
   const rewritten: Change<NodeDocument>[] = [];
   for (const some of chunks(changes, DOCUMENTS_PER_STEP)) {
     followMoves(tx, some);
@@ -74,30 +105,16 @@ export async function updateTextIndex(tx: Transaction, changes: Change<NodeDocum
   if (stale.length > 0) tx.run([`DELETE FROM text_rows WHERE id ${IN_LIST}`, [JSON.stringify(stale)]]);
 
   const fresh = rewritten.flatMap(({ after }) => after ?? []);
-  if (fresh.length === 0) return;
-  const { nextTextRow } = await readCounters(tx.sql);
-  const rows: TextRow[] = [];
+  if (fresh.length === 0) return [];
+  const { nextTextRow: firstRow } = await readCounters(tx.sql);
+  let nextTextRow = firstRow;
   for (const some of chunks(fresh, DOCUMENTS_PER_STEP)) {
-    for (const node of some) {
-      const textRow = nextTextRow + rows.length;
-      tx.nodes.put({ ...node, textRow });
-      const linkHash = node.link ? hashLink(node.link) : null;
-      rows.push([textRow, foldPhrase(node.name), foldOtherFields(node), node.parentId, node.id, linkHash]);
-    }
-    tx.run([
-      `INSERT INTO text_rows
-       SELECT fields ->> 0, fields ->> 1, fields ->> 2, fields ->> 3, fields ->> 4, fields ->> 5 FROM ${RECORDS}`,
-      [JSON.stringify(rows.slice(-some.length))],
-    ]);
+    for (const node of some) tx.nodes.put({ ...node, textRow: nextTextRow++ });
     await tx.pace();
   }
+  tx.run(setCounters({ nextTextRow }));
 
-  const end = nextTextRow + rows.length;
-  const firstUnsigned = Math.floor(nextTextRow / SEGMENT_ROWS);
-  const firstUnfilled = Math.floor(end / SEGMENT_ROWS);
-  if (firstUnsigned < firstUnfilled) {
-    const unsigned = (await readUnsignedRows(tx, firstUnsigned * SEGMENT_ROWS)).concat(rows);
-    for (let segment = firstUnsigned; segment < firstUnfilled; segment++) await signSegment(tx, segment, unsigned);
-  }
-  tx.run(setCounters({ nextTextRow: end }));
+  const segmentStart = firstRow - (firstRow % SEGMENT_ROWS);
+  const fillsSegment = nextTextRow >= segmentStart + SEGMENT_ROWS;
+  return addRows(tx, fresh, firstRow, fillsSegment ? await readUnsignedRows(tx, segmentStart) : []);
 }

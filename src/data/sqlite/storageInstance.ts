@@ -28,9 +28,11 @@ import { translateQuery } from './translateQuery';
 
 type Events<Doc> = EventBulk<RxStorageChangeEvent<RxDocumentData<Doc>>, RxStorageDefaultCheckpoint>;
 
+export type Statements = Iterable<Statement> | AsyncIterable<Statement>;
+
 /** Writes that are ready to commit, alone or with those of other collections. */
 export interface WritePlan {
-  statements: Statement[];
+  statements: Statements;
   announce: () => void;
 }
 

@@ -5,6 +5,7 @@ import { IN_LIST, RECORDS, type Statement } from './connection';
 type Fields = Record<string, unknown>;
 type Schema = Pick<RxJsonSchema<Fields>, 'primaryKey' | 'properties' | 'required' | 'indexes'>;
 
+const LINE_FEED = 10;
 const SQL_TYPES: Record<string, string> = { string: 'TEXT', number: 'REAL', integer: 'INTEGER' };
 
 /** A collection's table: each document as JSON in `data`, and its indexed fields copied into columns. */
@@ -48,8 +49,21 @@ export class Table {
     return [table, ...indexes].join(';\n');
   }
 
+  /** The documents go as bytes that SQLite only cuts apart. Parsing them there would be most of a write's cost. */
   insert(documents: object[]): Statement {
-    return [this.insertion(), [JSON.stringify(documents)]];
+    const lines = new TextEncoder().encode(documents.map((document) => `${JSON.stringify(document)}\n`).join(''));
+    let end = -1;
+    const rows = documents.map((document) => {
+      const start = end + 1;
+      end = lines.indexOf(LINE_FEED, start);
+      return [start + 1, end - start, ...this.columns.map((field) => (document as Fields)[field])];
+    });
+    const values = this.columns.map((_, i) => `fields ->> ${i + 2}`).join(', ');
+    return [
+      `INSERT INTO "${this.name}" (${quoted(this.columns)}, data)
+       SELECT ${values}, CAST(substr(?, fields ->> 0, fields ->> 1) AS TEXT) FROM ${RECORDS}`,
+      [lines, JSON.stringify(rows)],
+    ];
   }
 
   /** Rows stay where they lie, and an index is left alone unless one of its fields has changed. */
@@ -58,16 +72,12 @@ export class Table {
       after.some((document, i) => (document as Fields)[field] !== (before[i] as Fields)[field]),
     );
     const assignments = [...changed, 'data'].map((column) => `"${column}" = excluded."${column}"`).join(', ');
-    return [`${this.insertion()} WHERE true ON CONFLICT DO UPDATE SET ${assignments}`, [JSON.stringify(after)]];
+    const [insertion, params] = this.insert(after);
+    return [`${insertion} WHERE true ON CONFLICT DO UPDATE SET ${assignments}`, params];
   }
 
   erase(ids: string[]): Statement {
     return [`DELETE FROM "${this.name}" WHERE "${this.primaryKey}" ${IN_LIST}`, [JSON.stringify(ids)]];
-  }
-
-  private insertion(): string {
-    const values = this.columns.map((field) => `fields ->> '$.${field}'`).join(', ');
-    return `INSERT INTO "${this.name}" (${quoted(this.columns)}, data) SELECT ${values}, value FROM ${RECORDS}`;
   }
 
   private isRequired(field: string): boolean {

@@ -48,6 +48,7 @@ export class HiddenTree {
   readonly holders = new Map<string, string>();
   private readonly parents = new Map<string | null, Parent>();
   private readonly startedAt: string;
+  private readonly idEnding: string;
   private sequence: number;
 
   constructor(
@@ -57,7 +58,9 @@ export class HiddenTree {
   ) {
     this.parents.set(null, { id: destinationId, isLive: true, depth: 0 });
     this.startedAt = timestamp(store);
-    this.sequence = parseInt(store.newId().slice(0, 7), 16) * 8;
+    const random = store.newId();
+    this.sequence = parseInt(random.slice(0, 7), 16) * 8;
+    this.idEnding = random.slice(8);
   }
 
   async add(tx: Transaction, tree: TreeEditor, batch: StagedNode[]): Promise<void> {
@@ -123,6 +126,6 @@ export class HiddenTree {
 
   /** A UUID whose first digits count up. Ids that sort together are written to a few index pages instead of all. */
   private nextId(): string {
-    return (this.sequence++).toString(16).padStart(8, '0') + this.store.newId().slice(8);
+    return (this.sequence++).toString(16).padStart(8, '0') + this.idEnding;
   }
 }
