@@ -30,3 +30,17 @@ export function createPacer(signal?: AbortSignal): () => Promise<void> {
     stopIfCancelled(signal);
   };
 }
+
+const VISITS_PER_PACE = 200;
+
+/** A long loop whose body is too quick to be worth an `await` of its own. */
+export async function forEachPaced<T>(
+  list: readonly T[],
+  pace: () => Promise<void>,
+  visit: (value: T) => void,
+): Promise<void> {
+  for (let at = 0; at < list.length; at++) {
+    visit(list[at]);
+    if ((at + 1) % VISITS_PER_PACE === 0) await pace();
+  }
+}

@@ -3,6 +3,7 @@ import { map, type Observable } from 'rxjs';
 
 import type { Message } from '@/core/errors';
 import type { ItemImage, NodeType, TreeNode } from '@/core/records';
+import { createPacer, forEachPaced } from '@/core/task';
 import { linkIdentity } from '@/core/text/links';
 import { addContents, groupsIn, NO_CONTENTS } from '@/core/tree/contents';
 
@@ -109,18 +110,19 @@ export async function countContents(store: Store, ids: string[]): Promise<{ grou
   const lines = await readLineages(store, ids);
   const root = lines.find((line) => line.length === 1 && line[0].parentId === Anchor.live)?.[0];
   if (root) return { groups: groupsIn(root.contents) - 1, items: root.contents.items };
-  const contents = topmost(lines).reduce((sum, node) => addContents(sum, node.contents), NO_CONTENTS);
+  const pace = createPacer();
+  let contents = NO_CONTENTS;
+  await forEachPaced(await topmost(lines, pace), pace, (node) => (contents = addContents(contents, node.contents)));
   return { groups: groupsIn(contents), items: contents.items };
 }
 
 /** Why `moveNodes` would refuse, or null. */
 export async function moveProblem(store: Store, ids: string[], targetId: string): Promise<Message | null> {
   const [targetLine, ...lines] = await readLineages(store, [targetId, ...ids]);
-  for (const node of topmost(lines)) {
-    const problem = problemWithTarget(node, targetLine);
-    if (problem) return problem;
-  }
-  return null;
+  const pace = createPacer();
+  let problem: Message | null = null;
+  await forEachPaced(await topmost(lines, pace), pace, (node) => (problem ??= problemWithTarget(node, targetLine)));
+  return problem;
 }
 
 export async function getTotals(store: Store): Promise<Totals> {

@@ -1,8 +1,8 @@
-import { chunks } from '@/core/chunks';
+import { forEachPaced } from '@/core/task';
 
 import type { NodeDocument } from './schema/documents';
 import { RECORDS, type Reader } from './sqlite/connection';
-import { DOCUMENTS_PER_STEP, type Change } from './sqlite/pendingWrites';
+import type { Change } from './sqlite/pendingWrites';
 import type { Transaction } from './transaction';
 import { HIDDEN_PARENTS } from './tree/scope';
 
@@ -25,14 +25,11 @@ export async function updateTagCounts(tx: Transaction, changes: Change<NodeDocum
       }
     }
   };
-  for (const some of chunks(changes, DOCUMENTS_PER_STEP)) {
-    for (const { before, after } of some) {
-      if (before?.tags === after?.tags && before?.parentId === after?.parentId) continue;
-      count(before, -1);
-      count(after, 1);
-    }
-    await tx.pace();
-  }
+  await forEachPaced(changes, tx.pace, ({ before, after }) => {
+    if (before?.tags === after?.tags && before?.parentId === after?.parentId) return;
+    count(before, -1);
+    count(after, 1);
+  });
 
   const rows = [...amounts.values()].filter(([, , amount]) => amount !== 0);
   if (rows.length === 0) return;

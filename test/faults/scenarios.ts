@@ -16,6 +16,7 @@ import { restoreBackup } from '@/data/transfer/restore';
 
 import { memorySink, memorySource } from '../bytes';
 import { fakePhoto, newDraft, openTestStore } from '../store';
+import { addLinks } from './links';
 
 const FEATURES = { vector: new Uint8Array(16).fill(1), detail: new Uint8Array(20_000).fill(2) };
 /** After this many drops into one gap, the next finds it too small. */
@@ -124,6 +125,14 @@ export const SCENARIOS: Record<string, Scenario> = {
     long: true,
   },
   'import in several commits': { act: (store) => importRows(store, 1200), long: true },
+  'purge in several commits': {
+    async prepare(store) {
+      await addLinks(store, 'kyoto', 250, { fullText: 'x'.repeat(5000) });
+      await trashNodes(store, ['travel']);
+    },
+    act: emptyTrash,
+    long: true,
+  },
   'keep a draft': {
     act: async (store) =>
       keepDraft(store, newDraft('home', 'fork', { photos: [await stagePhoto(store, fakePhoto(10))] })),

@@ -1,6 +1,6 @@
 import type { Settings } from '../records';
+import { DAY_MS } from '../tree/trashClock';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MANY_ITEMS = 50;
 const MANY_PHOTOS = 25;
 const DAYS_AFTER_BACKUP = 30;

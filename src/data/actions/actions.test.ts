@@ -1,6 +1,9 @@
+import { elementAt } from 'rxjs';
+
 import { DAY_MS } from '@/core/tree/trashClock';
 
 import { checkInvariants } from '../../../test/faults/invariants';
+import { addLinks, links } from '../../../test/faults/links';
 import { fakePhoto, newDraft, openTestStore } from '../../../test/store';
 import * as features from '../features';
 import * as queries from '../queries';
@@ -9,7 +12,7 @@ import { getSettings, updateSettings } from '../settings';
 import { runUpkeep } from '../upkeep';
 import { keepDraft } from './drafts';
 import { draftOf, saveItem } from './items';
-import { moveNodes, reorderNode } from './move';
+import { moveNodes, reorderNode, sortGroup } from './move';
 import { createGroup } from './nodes';
 import { stagePhoto } from './photos';
 import { beginStaging } from './staging';
@@ -33,6 +36,7 @@ const item = async (name: string, parentId = rootId, rest = {}) =>
 const names = async (parentId: string, type: 'item' | 'group' = 'item') =>
   (await queries.getChildren(store, parentId, type, ALL)).map((node) => node.name);
 const photo = (seed: number) => stagePhoto(store, fakePhoto(seed));
+const nodesLeft = async () => (await store.sql.column('SELECT count(*) FROM nodes'))[0];
 const refusal = (id: string) => ({ text: { id } });
 /** As after a restart, when this run's photos are no longer held. */
 const forgetRun = () => store.inUse.clear();
@@ -64,6 +68,35 @@ describe('lists', () => {
     expect([await keys(), await names(rootId)]).toEqual([[1, 2, 3], [...'ABC']]);
     await undo();
     expect(await names(rootId)).toEqual([...'ACB']);
+  });
+
+  test.each([
+    ['D', 3, 1, 'ADBCE'],
+    ['B', 1, 3, 'ACDBE'],
+    ['D', 3, 0, 'DABCE'],
+    ['A', 0, 4, 'BCDEA'],
+    ['C', 2, 2, 'ABCDE'],
+    // As a screen saw the list before it lost rows.
+    ['C', 9, 2, 'CABDE'],
+    ['C', 2, 9, 'ABDEC'],
+  ])('take %s from a known place %i to %i', async (id, from, to, expected) => {
+    for (const name of 'ABCDE') await item(name);
+    const undo = await reorderNode(store, id, to, from);
+    expect(await names(rootId)).toEqual([...expected]);
+    await undo();
+    expect(await names(rootId)).toEqual([...'ABCDE']);
+  });
+
+  test('are sorted where they lie in the file, and Undo puts newcomers last', async () => {
+    for (const name of 'DBCE') await item(name);
+    const places = () => store.sql.all('SELECT rowid, id FROM nodes');
+    const before = await places();
+    const undo = await sortGroup(store, rootId, 'name', 'en');
+    expect([await names(rootId), await places()]).toEqual([[...'BCDE'], before]);
+    await reorderNode(store, await item('A'), 0);
+    await moveNodes(store, ['C'], await group('Box'));
+    await undo();
+    expect(await names(rootId)).toEqual([...'DBEA']);
   });
 });
 
@@ -115,6 +148,18 @@ describe('the trash', () => {
     await moveNodes(store, ['Box'], await chain('outer', 10));
     await restoreNodes(store, ['inner10']);
     expect(await names(rootId, 'group')).toEqual(['outer10', 'inner10']);
+  });
+
+  test('is emptied in several commits, which spare an item that is saved between them', async () => {
+    const box = await group('Box');
+    await addLinks(store, box, 250, { fullText: 'x'.repeat(5000) });
+    const draft = await draftOf(store, await item('Mug', box));
+    await trashNodes(store, [box]);
+    const saving = new Promise((resolve) =>
+      store.changes$.pipe(elementAt(1)).subscribe(() => resolve(saveItem(store, draft).then(nodesLeft))),
+    );
+    await emptyTrash(store);
+    expect([await saving, await nodesLeft(), await names(rootId)]).toEqual([53, 2, ['Mug']]);
   });
 });
 
@@ -235,6 +280,18 @@ describe('staging', () => {
     await replace();
     await restoreNodes(store, [rootId]);
     expect(await names((await getSettings(store)).rootId, 'group')).toEqual(['level20']);
+  });
+
+  test('commits grow with the database, and shrink with long texts', async () => {
+    const commitsFor = async (count: number, fullText: string) => {
+      const sizes = [];
+      const staging = await beginStaging(store, { mode: 'add', parentId: rootId });
+      await staging.add(links(count, { fullText }), { onCommit: (size) => sizes.push(size) });
+      await staging.discard();
+      return sizes;
+    };
+    expect(await commitsFor(4004, '')).toEqual([1000, 1002, 2002]);
+    expect(await commitsFor(25, 'x'.repeat(99_000))).toEqual([10, 10, 5]);
   });
 
   test('refuses a 21st level, and cannot be published afterwards', async () => {

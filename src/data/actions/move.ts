@@ -60,11 +60,8 @@ export async function sortGroup(store: Store, groupId: string, order: SortOrder,
   return undoWith(store, async (tx) => {
     for (const [type, earlier] of before) {
       // Children that have left since are not read, and those that have come go last.
-      await renumber(tx, groupId, type, async (ids) => {
-        const stayed = earlier.filter((id) => tx.nodes.peek(id)?.parentId === groupId);
-        await tx.pace();
-        return [...new Set(stayed.concat(ids))];
-      });
+      const stayed = (id: string): boolean => tx.nodes.peek(id)?.parentId === groupId;
+      await renumber(tx, groupId, type, async (ids) => earlier.filter(stayed).concat(ids));
     }
   });
 }

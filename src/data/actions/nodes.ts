@@ -1,5 +1,6 @@
 import { UserError } from '@/core/errors';
 import type { GroupLayout, TreeNode } from '@/core/records';
+import { forEachPaced } from '@/core/task';
 import { cleanName, cleanTags, nameProblem } from '@/core/text/itemText';
 
 import { toNode } from '../schema/documents';
@@ -59,8 +60,8 @@ export async function addTags(store: Store, ids: string[], tags: string[]): Prom
   });
 
   return undoWith(store, async (tx) => {
-    for (const item of await tx.nodes.getAll([...added.keys()])) {
-      tx.nodes.put({ ...item, tags: item.tags.filter((tag) => !added.get(item.id)?.includes(tag)) });
-    }
+    await forEachPaced(await tx.nodes.getAll([...added.keys()]), tx.pace, (item) =>
+      tx.nodes.put({ ...item, tags: item.tags.filter((tag) => !added.get(item.id)?.includes(tag)) }),
+    );
   });
 }

@@ -1,6 +1,7 @@
 import type { PreparedPhoto } from '@/core/ports/imaging';
 import type { StoredPhoto } from '@/core/records';
 import { explainStorageError } from '@/core/storageErrors';
+import { DAY_MS } from '@/core/tree/trashClock';
 
 import { IN_LIST, type Statement } from '../sqlite/connection';
 import type { Store } from '../store';
@@ -14,7 +15,7 @@ import type { Store } from '../store';
 export type PhotoBytes = Omit<PreparedPhoto, 'takenAt'>;
 
 /** A photo that was searched for outlasts a reload of the page, though no draft holds it. */
-const GRACE_MS = 24 * 60 * 60 * 1000;
+const GRACE_MS = DAY_MS;
 const SWEPT_AT_ONCE = 100;
 
 function fileNames(id: string): Pick<StoredPhoto, 'file' | 'thumbFile'> {

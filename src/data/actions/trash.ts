@@ -2,6 +2,7 @@ import type { Observable } from 'rxjs';
 
 import { MAX_DEPTH } from '@/core/limits';
 import type { TreeNode } from '@/core/records';
+import { forEachPaced } from '@/core/task';
 import { groupsIn } from '@/core/tree/contents';
 import { believedElapsed, daysLeft, TRASH_MS } from '@/core/tree/trashClock';
 
@@ -110,9 +111,9 @@ export function watchTrash(store: Store, page: Page): Observable<TrashEntry[]> {
 /** Takes nodes out of the trash for good. `finishPurges` then deletes them. */
 async function condemn(tx: Transaction, ids: string[]): Promise<void> {
   tx.isOutOfSight = true;
-  for (const node of await tx.nodes.getAll(ids)) {
+  await forEachPaced(await tx.nodes.getAll(ids), tx.pace, (node) => {
     if (node.parentId === Anchor.trash) tx.nodes.put({ ...node, parentId: Anchor.purging });
-  }
+  });
 }
 
 function idsDeletedBy(tx: Transaction, clock: number): Promise<string[]> {

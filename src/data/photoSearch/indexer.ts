@@ -16,7 +16,7 @@ import type { MatcherSlot } from './matcherSlot';
 const SUSPECT_ATTEMPTS = 2;
 export const SUSPECT_DELAY_MS = 20_000;
 /** After the database refused a write, as on a full disk. */
-export const RETRY_DELAY_MS = 60_000;
+const RETRY_DELAY_MS = 60_000;
 const LOOK_AHEAD = 20;
 
 interface IndexerParts {

@@ -1,4 +1,5 @@
 import { chunks } from '@/core/chunks';
+import { forEachPaced } from '@/core/task';
 import { foldOtherFields } from '@/core/text/fields';
 import { foldPhrase } from '@/core/text/fold';
 import { linkIdentity } from '@/core/text/links';
@@ -108,10 +109,7 @@ export async function updateTextIndex(tx: Transaction, changes: Change<NodeDocum
   if (fresh.length === 0) return [];
   const { nextTextRow: firstRow } = await readCounters(tx.sql);
   let nextTextRow = firstRow;
-  for (const some of chunks(fresh, DOCUMENTS_PER_STEP)) {
-    for (const node of some) tx.nodes.put({ ...node, textRow: nextTextRow++ });
-    await tx.pace();
-  }
+  await forEachPaced(fresh, tx.pace, (node) => tx.nodes.put({ ...node, textRow: nextTextRow++ }));
   tx.run(setCounters({ nextTextRow }));
 
   const segmentStart = firstRow - (firstRow % SEGMENT_ROWS);

@@ -36,7 +36,7 @@ async function create(storage, collectionName = 'things') {
 const id = fc.constantFrom(...'abcdefgh', "o'k", '棚');
 const shelf = fc.constantFrom('high', 'low', '台所');
 const rank = fc.nat(12).map((quarters) => quarters / 4);
-const note = fc.constantFrom('', 'x', '"%\u0000\ud800', '👍');
+const note = fc.constantFrom('', 'x', '"%\n\u0000\ud800', '👍');
 const conditionOn = (value) =>
   fc.oneof(
     value,

@@ -1,5 +1,6 @@
 import { MAX_DEPTH } from '@/core/limits';
 import { databaseDamaged } from '@/core/storageErrors';
+import { forEachPaced } from '@/core/task';
 
 import { Anchor } from '../schema/documents';
 
@@ -31,10 +32,14 @@ export function isLive(line: Linked[]): boolean {
 }
 
 /** The live nodes among `lines`, each once, without those that lie under another of them. */
-export function topmost<Node extends Linked>(lines: Node[][]): Node[] {
-  const live = lines.filter((line) => isLive(line) && line.length > 1);
-  const chosen = new Map(live.map((line) => [line[line.length - 1].id, line]));
-  return [...chosen.values()]
-    .filter((line) => !line.some((node) => chosen.has(node.parentId)))
-    .map((line) => line[line.length - 1]);
+export async function topmost<Node extends Linked>(lines: Node[][], pace: () => Promise<void>): Promise<Node[]> {
+  const chosen = new Map<string, Node[]>();
+  await forEachPaced(lines, pace, (line) => {
+    if (isLive(line) && line.length > 1) chosen.set(line[line.length - 1].id, line);
+  });
+  const tops: Node[] = [];
+  await forEachPaced([...chosen.values()], pace, (line) => {
+    if (!line.some((node) => chosen.has(node.parentId))) tops.push(line[line.length - 1]);
+  });
+  return tops;
 }

@@ -1,15 +1,14 @@
-import { chunks } from '@/core/chunks';
 import type { NodeType } from '@/core/records';
+import { forEachPaced } from '@/core/task';
 import { keyBetween } from '@/core/tree/order';
 
 import type { NodeDocument } from '../schema/documents';
-import { DOCUMENTS_PER_STEP } from '../sqlite/pendingWrites';
 import type { Transaction } from '../transaction';
 import { readChildIds, readChildIdsAsStored } from './children';
 
 /**
- * Gives a group's children of one type the keys 1, 2, 3 in the order that `arrange` makes of their present one. Returns
- * their ids in that former order.
+ * Gives a group's children of one type the keys 1, 2, 3 in the order that `arrange` makes of their present one, where an
+ * id counts at its first mention. Returns their ids in that former order.
  */
 export async function renumber(
   tx: Transaction,
@@ -20,17 +19,13 @@ export async function renumber(
   const children = await tx.nodes.getAll(await readChildIdsAsStored(tx.sql, groupId, type));
   const former = await readChildIds(tx.sql, groupId, type);
   const keys = new Map<string, number>();
-  for (const some of chunks(await arrange(former), DOCUMENTS_PER_STEP)) {
-    for (const id of some) keys.set(id, keys.size + 1);
-    await tx.pace();
-  }
-  for (const some of chunks(children, DOCUMENTS_PER_STEP)) {
-    for (const child of some) {
-      const sortKey = keys.get(child.id) as number;
-      if (sortKey !== child.sortKey) tx.nodes.put({ ...child, sortKey });
-    }
-    await tx.pace();
-  }
+  await forEachPaced(await arrange(former), tx.pace, (id) => {
+    if (!keys.has(id)) keys.set(id, keys.size + 1);
+  });
+  await forEachPaced(children, tx.pace, (child) => {
+    const sortKey = keys.get(child.id) as number;
+    if (sortKey !== child.sortKey) tx.nodes.put({ ...child, sortKey });
+  });
   return former;
 }
 

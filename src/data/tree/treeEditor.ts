@@ -1,6 +1,7 @@
 import { chunks } from '@/core/chunks';
 import { UserError, type Message } from '@/core/errors';
 import type { NodeType } from '@/core/records';
+import { forEachPaced } from '@/core/task';
 import { addContents, NO_CONTENTS, type Contents } from '@/core/tree/contents';
 import { placementProblem } from '@/core/tree/moves';
 
@@ -34,9 +35,9 @@ export class TreeEditor {
 
   /** Reads the nodes and their ancestors. The methods that return no promise need that done first. */
   async load(ids: string[]): Promise<void> {
-    const unread = [...new Set(ids)].filter((id) => !isAnchor(id) && !isAnchor(this.lineage(id)[0]?.parentId ?? ''));
-    for (const some of chunks(unread, DOCUMENTS_PER_STEP)) {
-      await this.tx.nodes.select(WITH_ANCESTORS, [JSON.stringify(some)]);
+    for (const some of chunks(ids, DOCUMENTS_PER_STEP)) {
+      const unread = some.filter((id) => !isAnchor(id) && !isAnchor(this.lineage(id)[0]?.parentId ?? ''));
+      if (unread.length > 0) await this.tx.nodes.select(WITH_ANCESTORS, [JSON.stringify(unread)]);
       await this.tx.pace();
     }
   }
@@ -70,7 +71,9 @@ export class TreeEditor {
   /** What a selection stands for: its live nodes, without those that another of them contains. */
   async selection(ids: string[]): Promise<NodeDocument[]> {
     await this.load(ids);
-    return topmost(ids.map((id) => this.lineage(id)));
+    const lines: NodeDocument[][] = [];
+    await forEachPaced(ids, this.tx.pace, (id) => lines.push(this.lineage(id)));
+    return topmost(lines, this.tx.pace);
   }
 
   async problem(node: NodeDocument, targetId: string): Promise<Message | null> {

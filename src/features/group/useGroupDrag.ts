@@ -19,7 +19,7 @@ interface GroupDrag {
   scrollOffset: SharedValue<number>;
   /** The node under the finger, while there is one. */
   carried: TreeNode | undefined;
-  reorder: (to: number) => Promise<boolean>;
+  reorder: (to: number, from: number) => Promise<boolean>;
 }
 
 /** Turns drags into moves and reorders. */
@@ -47,12 +47,12 @@ export function useGroupDrag({ group, path }: PlacedGroup, children: Children, e
   const held = dragging.drag ? (carried ?? nodeAt(dragging.drag.source)) : undefined;
   if (held !== carried) setCarried(held);
 
-  const reorder = async (to: number): Promise<boolean> => {
+  const reorder = async (to: number, from: number): Promise<boolean> => {
     const node = droppedBetweenRows.current;
     droppedBetweenRows.current = undefined;
     if (!node) return false;
-    const index = node.type === 'group' ? to : to - group.groupCount;
-    showDone(t`Order changed`, await withSpinner(t`Moving…`, reorderNode(store, node.id, index)));
+    const first = node.type === 'group' ? 0 : group.groupCount;
+    showDone(t`Order changed`, await withSpinner(t`Moving…`, reorderNode(store, node.id, to - first, from - first)));
     return true;
   };
 

@@ -71,7 +71,7 @@ export function useGroupMenus({ group, onSelect, onNudged, onGone }: Options): G
   const nudges = (node: TreeNode, position: number): Action[] => {
     const [first, end] = node.type === 'group' ? [0, group.groupCount] : [group.groupCount, count];
     const to = (wanted: number) => async (): Promise<void> => {
-      await withSpinner(t`Moving…`, reorderNode(store, node.id, wanted - first));
+      await withSpinner(t`Moving…`, reorderNode(store, node.id, wanted - first, position - first));
       onNudged(node, wanted);
     };
     return [

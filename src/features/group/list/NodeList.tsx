@@ -30,7 +30,7 @@ interface Props {
   dragging: Dragging;
   scrollOffset: SharedValue<number>;
   /** Resolves to false when the drop was no reorder after all. */
-  onReorder: (to: number) => Promise<boolean>;
+  onReorder: (to: number, from: number) => Promise<boolean>;
 }
 
 export function NodeList({
@@ -58,7 +58,7 @@ export function NodeList({
   );
   const reorder = ({ from, to }: { from: number; to: number }): void => {
     setUnsaved({ from, to, over: nodes.current() });
-    onReorder(to)
+    onReorder(to, from)
       .catch(showError)
       .then((saved) => saved || setUnsaved(null), showError);
   };
