@@ -15,7 +15,7 @@ export async function readCommitSize(sql: Reader): Promise<number> {
   return Math.max(SMALLEST_COMMIT, nodes);
 }
 
-/** How many nodes this one counts for. A commit is held in memory, so photos and a long text count too. */
-export function weightOf(fullText: string, photos: number): number {
-  return 1 + photos + Math.floor(fullText.length / CHARACTERS_PER_NODE);
+/** How many nodes one with this text counts for, since a commit is held in memory. */
+export function weightOf(fullText: string): number {
+  return 1 + Math.floor(fullText.length / CHARACTERS_PER_NODE);
 }

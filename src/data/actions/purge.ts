@@ -22,7 +22,7 @@ async function deleteSome(tx: Transaction, ids: string[], start: number, doomedP
     const nodes = listed.filter((node) => doomedParents.has(node.parentId));
     for (const node of nodes) {
       tx.nodes.remove(node.id);
-      room -= weightOf(node.fullText, node.type === 'item' ? node.contents.photos : 0);
+      room -= weightOf(node.fullText) + (node.type === 'item' ? node.contents.photos : 0);
     }
     const withPhotos = nodes.filter((node) => node.thumbFile).map((node) => node.id);
     if (withPhotos.length > 0) await dropImages(tx, await imagesOfItems(tx, withPhotos));

@@ -46,6 +46,8 @@ export interface Staging {
   discard(): Promise<void>;
 }
 
+/** Writing a photo's files costs far more than its share of a commit, so with photos small commits lose no time. */
+const PHOTO_WEIGHT = 20;
 const PHOTO_IDS_PER_COMMIT = 64;
 
 /** The origins that the collection has already. */
@@ -113,7 +115,7 @@ export async function beginStaging(store: Store, plan: StagingPlan): Promise<Sta
         let room = await readCommitSize(store.sql);
         for await (const node of nodes) {
           batch.push(node);
-          room -= weightOf(node.fullText ?? '', node.photos?.length ?? 0);
+          room -= weightOf(node.fullText ?? '') + (node.photos?.length ?? 0) * PHOTO_WEIGHT;
           if (batch.length % DOCUMENTS_PER_STEP === 0) await pace();
           if (room > 0) continue;
           await commit(batch.splice(0), options);

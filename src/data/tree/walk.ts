@@ -40,20 +40,29 @@ async function imagesByItem(store: Store, items: NodeDocument[]): Promise<Map<st
   return byItem;
 }
 
-/** All that a group holds, a page at a time: parents first, groups before items, each in the user's order. */
-export async function* walk(store: Store, group: NodeDocument, depth = 1): AsyncGenerator<TreeEntry> {
-  if (group.groupCount > 0) {
-    for await (const page of childPages(store, group.id, 'group')) {
-      for (const child of page) {
-        yield { node: toNode(child), depth, images: [] };
-        yield* walk(store, child, depth + 1);
-      }
+async function* children(store: Store, group: NodeDocument): AsyncGenerator<[NodeDocument, ItemImage[]]> {
+  const counts = { group: group.groupCount, item: group.itemCount };
+  for (const type of ['group', 'item'] as const) {
+    if (counts[type] === 0) continue;
+    for await (const page of childPages(store, group.id, type)) {
+      const images = await imagesByItem(store, page);
+      for (const child of page) yield [child, images.get(child.id) ?? []];
     }
   }
-  if (group.itemCount > 0) {
-    for await (const page of childPages(store, group.id, 'item')) {
-      const images = await imagesByItem(store, page);
-      for (const item of page) yield { node: toNode(item), depth, images: images.get(item.id) ?? [] };
+}
+
+/** All that a group holds, a page at a time: parents first, groups before items, each in the user's order. */
+export async function* walk(store: Store, group: NodeDocument): AsyncGenerator<TreeEntry> {
+  // Not by recursion, which would hand each entry up through every level above it.
+  const levels = [children(store, group)];
+  while (levels.length > 0) {
+    const step = await levels[levels.length - 1].next();
+    if (step.done) {
+      levels.pop();
+      continue;
     }
+    const [child, images] = step.value;
+    yield { node: toNode(child), depth: levels.length, images };
+    if (child.type === 'group') levels.push(children(store, child));
   }
 }
