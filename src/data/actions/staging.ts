@@ -47,7 +47,7 @@ export interface Staging {
 }
 
 /** Writing a photo's files costs far more than its share of a commit, so with photos small commits lose no time. */
-const PHOTO_WEIGHT = 20;
+const PHOTO_WEIGHT = 50;
 const PHOTO_IDS_PER_COMMIT = 64;
 
 /** The origins that the collection has already. */
