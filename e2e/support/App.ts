@@ -193,6 +193,8 @@ export class App {
     await this.press('Settings');
     await expect(this.text(/^All photos are indexed/)).toBeVisible({ timeout });
     await this.press('Back');
+    // The address follows a moment later, and would interrupt a navigation.
+    await expect(this.page).not.toHaveURL(/\/settings/);
   }
 
   async expectAccessible() {
