@@ -47,7 +47,7 @@ const PROBE = `${WITH_LAYOUT} SELECT ${NEXT_ROW}, (SELECT json_group_array(segme
   FROM json_each(?) CROSS JOIN shelves CROSS JOIN text_signatures ON ${onShelf(`value / ${STRIPE_BUCKETS}`)})`;
 
 /** One bit for each block of each signed segment. */
-export type BlockMask = Int32Array;
+type BlockMask = Int32Array;
 
 export interface Probed {
   /** The blocks that have set all of these buckets. */

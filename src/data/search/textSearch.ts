@@ -8,8 +8,6 @@ import type { Store } from '../store';
 import { locate } from '../tree/locate';
 import { rankedIds, type TextFilter } from './rankedIds';
 
-export type { TextFilter };
-
 export interface TextHit {
   node: TreeNode;
   /** The groups that hold it, top level first. */

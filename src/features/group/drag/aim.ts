@@ -4,7 +4,7 @@ export interface Rows {
   count: number;
 }
 
-export interface Aim {
+interface Aim {
   /** The slot that is held open for the dragged row. */
   gap: number;
   /** The position of the group that the row would go into, or -1. */

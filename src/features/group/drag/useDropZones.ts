@@ -10,7 +10,7 @@ export interface Box {
 }
 
 /** Where the list and the breadcrumb's segments are in the window. */
-export interface Zones {
+interface Zones {
   list: Box;
   segments: (Box & { id: string })[];
 }

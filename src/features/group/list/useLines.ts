@@ -17,7 +17,7 @@ interface Options {
   reveal: Reveal | null;
 }
 
-export type LineProps = Pick<
+type LineProps = Pick<
   FlatListProps<undefined>,
   | 'keyExtractor'
   | 'getItemLayout'

@@ -7,7 +7,7 @@ import { gestureGuard } from '@/platform/gestureGuard';
 export const SWIPE_WIDTH = 176;
 const SETTLE = { duration: 160 };
 
-export interface Swipe {
+interface Swipe {
   gesture: LegacyPanGesture;
   /** The row whose actions show, or -1. */
   position: number;
