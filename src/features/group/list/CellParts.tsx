@@ -1,13 +1,11 @@
 import { t } from '@lingui/core/macro';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewInstance } from 'react-native';
+import { View, type ViewInstance } from 'react-native';
 import { Icon } from '@/ui/Icon';
-import { IconButton } from '@/ui/IconButton';
-import { TARGET } from '@/ui/theme';
-import type { TouchableProps } from '@/ui/Touchable';
+import { makeStyles, radius, TARGET } from '@/ui/theme';
+import { Touchable, type TouchableProps } from '@/ui/Touchable';
 import type { CellProps } from './cell';
 
 /** The props of a cell's main target: a button, or a checkbox while selecting. */
@@ -27,6 +25,7 @@ export function cellTarget({
 }
 
 export function SelectionMark({ selected }: { selected: boolean }): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.mark}>
       <Icon glyph={selected ? CircleCheck : Circle} color={selected ? 'accent' : 'muted'} size={24} />
@@ -34,25 +33,33 @@ export function SelectionMark({ selected }: { selected: boolean }): ReactElement
   );
 }
 
-/** The way to every action that needs no gesture. */
+/** The way to every action that needs no gesture. Its dots are plain views, as an SVG in each row slows scrolling. */
 export function MoreButton({ node, position, takeFocus, onMore }: CellProps): ReactElement {
+  const styles = useStyles();
   const button = useRef<ViewInstance>(null);
   useEffect(() => {
     if (takeFocus) button.current?.focus();
   }, [takeFocus]);
   const { name } = node;
   return (
-    <IconButton
-      ref={button}
-      glyph={Ellipsis}
-      size={20}
-      color="muted"
-      label={t`More for ${name}`}
-      onPress={() => onMore(node, position)}
-    />
+    <Touchable ref={button} aria-label={t`More for ${name}`} onPress={() => onMore(node, position)} style={styles.mark}>
+      <View style={styles.dot} />
+      <View style={styles.dot} />
+      <View style={styles.dot} />
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  mark: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
-});
+const useStyles = makeStyles(({ colors }) => ({
+  mark: {
+    width: TARGET,
+    height: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radius.pill,
+  },
+  // A border, which high-contrast modes keep where they drop a background.
+  dot: { borderWidth: 2, borderRadius: 2, borderColor: colors.muted },
+}));
