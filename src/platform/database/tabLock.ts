@@ -21,22 +21,24 @@ channel.addEventListener('message', ({ data }: MessageEvent<Signal>) => {
   if (data === 'let go') for (const listener of letGoListeners) void listener();
 });
 
-async function request(options: LockOptions): Promise<boolean> {
-  release = await requestLock(options);
-  return release !== null;
+/** A refusal leaves `release` alone, since another request of this tab may have got the lock. */
+async function keep(request: Promise<Release | null> | undefined): Promise<boolean> {
+  const granted = await request;
+  if (granted) release = granted;
+  return !!granted;
 }
 
 async function takeStartedLock(): Promise<boolean> {
   const started = globalThis.startedTabLock;
   globalThis.startedTabLock = undefined;
-  release = (await started) ?? null;
+  if (!(await keep(started))) return false;
   // Another tab may have asked while this one was still loading.
-  if (release) send('I do');
-  return release !== null;
+  send('I do');
+  return true;
 }
 
 async function requestAfter(signal: Signal): Promise<void> {
-  if (release || (await takeStartedLock()) || (await request({ ifAvailable: true }))) return;
+  if (release || (await takeStartedLock()) || (await keep(requestLock({ ifAvailable: true })))) return;
   const waiting = new AbortController();
   const timer = setTimeout(() => waiting.abort(), PATIENCE_MS);
   const onAnswer = ({ data }: MessageEvent<Signal>): void => {
@@ -45,7 +47,7 @@ async function requestAfter(signal: Signal): Promise<void> {
   channel.addEventListener('message', onAnswer);
   try {
     send(signal);
-    if (!(await request({ signal: waiting.signal }))) throw new DatabaseBusy();
+    if (!(await keep(requestLock({ signal: waiting.signal })))) throw new DatabaseBusy();
   } finally {
     clearTimeout(timer);
     channel.removeEventListener('message', onAnswer);
